@@ -1,0 +1,37 @@
+import { Decimal } from './decimal';
+
+export const FILS_PER_DIRHAM = 100;
+export const CURRENCY_CODE = 'AED';
+
+const MINUS_SIGN = '\u2212';
+
+/** 123450 becomes "AED 1,234.50", and -600 becomes "−AED 6.00". */
+export function formatMoney(fils: number): string {
+  return `${getSign(fils)}${CURRENCY_CODE} ${formatAmount(Math.abs(fils))}`;
+}
+
+/** 123450 becomes "1,234.50", and -600 becomes "−6.00". */
+export function formatAmount(fils: number): string {
+  return getSign(fils) + groupThousands(formatEditableAmount(Math.abs(fils)));
+}
+
+/** The text of an amount field, without grouping: 123450 becomes "1234.50". */
+export function formatEditableAmount(fils: number): string {
+  const absoluteFils = Math.abs(fils);
+  const dirhams = Math.floor(absoluteFils / FILS_PER_DIRHAM);
+  const fraction = String(absoluteFils % FILS_PER_DIRHAM).padStart(2, '0');
+  return `${getSign(fils)}${dirhams}.${fraction}`;
+}
+
+/** Removes trailing zeros: "2.500" becomes "2.5". The result also suits a quantity field. */
+export function formatQuantity(quantity: string): string {
+  return new Decimal(quantity).toFixed();
+}
+
+function getSign(fils: number): string {
+  return fils < 0 ? MINUS_SIGN : '';
+}
+
+function groupThousands(amountText: string): string {
+  return amountText.replace(/\B(?=(\d{3})+\.)/g, ',');
+}
