@@ -123,6 +123,8 @@ export interface DatePickerProps {
   onDismiss(): void;
 }
 
+export const A4_WIDTH_PIXELS = 794;
+
 /** Fills its parent and scales the A4 pages of `html` to the parent's width, without scripts. */
 export interface DocumentPreviewProps {
   html: string;
