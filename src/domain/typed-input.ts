@@ -29,11 +29,11 @@ interface NumberRules {
   maximum: string | number;
 }
 
-const CURRENCY = String.raw`(?:aed|dirhams?|dhs?|درهم(?:اً|ا)?|دراهم|د\.? ?[إا])\.?`;
+const CURRENCY_PATTERN = String.raw`(?:aed|dirhams?|dhs?|درهم(?:اً|ا)?|دراهم|د\.? ?[إا])\.?`;
 
 const AMOUNT_RULES: NumberRules = {
   // "/-" follows a price on many UAE receipts.
-  unitPattern: new RegExp(`^${CURRENCY}:?|${CURRENCY}$|/-$`, 'gi'),
+  unitPattern: new RegExp(`^${CURRENCY_PATTERN}:?|${CURRENCY_PATTERN}$|/-$`, 'gi'),
   decimalPlaces: 2,
   minimum: 0,
   maximum: MAX_AMOUNT_FILS / FILS_PER_DIRHAM,
@@ -61,6 +61,8 @@ const NOTATION_PATTERNS = [
 ];
 /** "1,234" is 1234 with a group separator, or 1.234 with a decimal comma. */
 const AMBIGUOUS_COMMA_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
+/** A dash or a minus sign before the first digit. */
+const NEGATIVE_PATTERN = /^\D*[-\u2010-\u2015\u2212]/;
 
 /** Parses dirhams into fils. Zero is valid; a field that needs more checks that itself. */
 export function parseAmount(text: string): ParseResult<number> {
@@ -82,9 +84,8 @@ export function parsePercent(text: string): ParseResult<string> {
 function parseDecimal(text: string, rules: NumberRules): ParseResult<string> {
   const normalizedText = normalizeNumberText(text);
   if (normalizedText === '') return { ok: false, error: 'empty' };
-  if (/^[^\d]*[-\u2010-\u2015\u2212(][^\d]*\d/.test(normalizedText)) {
-    return { ok: false, error: 'negative' };
-  }
+  if (!/\d/.test(normalizedText)) return { ok: false, error: 'not_a_number' };
+  if (NEGATIVE_PATTERN.test(normalizedText)) return { ok: false, error: 'negative' };
 
   const numberText = rules.unitPattern
     ? normalizedText.replace(rules.unitPattern, '').trim()
@@ -114,7 +115,6 @@ function normalizeNumberText(text: string): string {
 }
 
 function splitNumber(numberText: string): { integer: string; fraction: string } | null {
-  if (!/\d/.test(numberText)) return null;
   for (const pattern of NOTATION_PATTERNS) {
     const match = pattern.exec(numberText);
     if (match) {
