@@ -16,7 +16,7 @@ export function BrowserDatePicker(props: DatePickerProps): ReactElement {
   }
 
   return (
-    <DatePickerSheet locale={props.locale} onConfirm={confirmDate} onDismiss={props.onDismiss}>
+    <DatePickerSheet onConfirm={confirmDate} onDismiss={props.onDismiss}>
       <input
         ref={inputRef}
         type="date"

@@ -2,15 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '@/i18n';
 import { getFontFamily } from '@/theme/fonts';
 import { MAX_FONT_SCALE, PAGE_PADDING, radii, typeScale } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
-const ENGLISH_LABELS = { done: 'Done', cancel: 'Cancel' };
-const ARABIC_LABELS = { done: 'تم', cancel: 'إلغاء' };
-
 interface DatePickerSheetProps {
-  locale: string;
   children: ReactNode;
   onConfirm(): void;
   onDismiss(): void;
@@ -18,16 +15,16 @@ interface DatePickerSheetProps {
 
 /** Frames a date control that has no dialog of its own. */
 export function DatePickerSheet(props: DatePickerSheetProps): ReactElement {
-  const { locale, children, onConfirm, onDismiss } = props;
+  const { children, onConfirm, onDismiss } = props;
   const colors = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + PAGE_PADDING;
-  const labels = locale.startsWith('ar') ? ARABIC_LABELS : ENGLISH_LABELS;
-  const fontFamily = getFontFamily('semibold', labels.done);
+  const { t, isRtl } = useTranslation();
+  const fontFamily = getFontFamily('semibold', t('common.done'), isRtl);
   return (
     <Modal transparent animationType="fade" onRequestClose={onDismiss}>
       <Pressable
         accessibilityRole="button"
-        accessibilityLabel={labels.cancel}
+        accessibilityLabel={t('common.cancel')}
         onPress={onDismiss}
         style={styles.backdrop}
       />
@@ -46,7 +43,7 @@ export function DatePickerSheet(props: DatePickerSheetProps): ReactElement {
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={[styles.buttonText, { color: colors['on-primary'], fontFamily }]}
               >
-                {labels.done}
+                {t('common.done')}
               </Text>
             </View>
           )}

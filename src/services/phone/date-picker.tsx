@@ -36,11 +36,7 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
   const colors = useColors();
   const [date, setDate] = useState(() => clampDate(props));
   return (
-    <DatePickerSheet
-      locale={props.locale}
-      onConfirm={() => props.onSelect(date)}
-      onDismiss={props.onDismiss}
-    >
+    <DatePickerSheet onConfirm={() => props.onSelect(date)} onDismiss={props.onDismiss}>
       <DateTimePicker
         mode="date"
         display="inline"
