@@ -1,0 +1,13 @@
+/** Base64 TTF data of IBM Plex Sans and IBM Plex Sans Arabic, weights 400 and 600. */
+export interface DocumentFonts {
+  latinRegular: string;
+  latinSemibold: string;
+  arabicRegular: string;
+  arabicSemibold: string;
+}
+
+export interface DocumentAssets {
+  fonts: DocumentFonts;
+  /** A `data:image/...` URI, or null to print the seller's initials. */
+  logoDataUri: string | null;
+}
