@@ -4,8 +4,8 @@ import { createApiClient, NetworkError } from '@/api';
 import type { ChangePage } from '@/api/schema';
 
 import type { Command } from '../outbox/commands';
-import { createEntry } from '../outbox/outbox';
 import { describeEntries } from '../outbox/dependencies';
+import { createEntry } from '../outbox/outbox';
 import { Overlay } from '../records/overlay';
 import { RecordViews } from '../records/record-views';
 import { ChangeSocket } from './change-socket';
@@ -108,7 +108,7 @@ export class SyncEngine {
     this.unsubscribeFromConnectivity?.();
     this.abortController.abort();
     this.updateActivity();
-    await this.loop.waitUntilIdle();
+    await this.waitUntilIdle();
     await this.media.waitForDownloads();
   }
 
@@ -127,6 +127,10 @@ export class SyncEngine {
   /** Resolves when the attempt ends. A failure is reported in the status. */
   sync(): Promise<void> {
     return this.loop.requestCycle();
+  }
+
+  waitUntilIdle(): Promise<void> {
+    return this.loop.waitUntilIdle();
   }
 
   /** Stores all of `commands` or none, and resolves with their command ids. */
