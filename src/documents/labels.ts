@@ -17,6 +17,7 @@ export const LABELS = {
   draft: { en: 'Draft', ar: 'مسودة' },
   void: { en: 'Void', ar: 'ملغاة' },
   reversed: { en: 'Reversed', ar: 'ملغى' },
+  creditedInFull: { en: 'Credited', ar: 'مخصومة بالكامل' },
   paidInFull: { en: 'Paid', ar: 'مدفوعة' },
 
   trn: { en: 'TRN', ar: 'رقم التسجيل الضريبي' },

@@ -12,7 +12,7 @@ export interface PrintedPdf {
 }
 
 export function runPoppler(command: string, args: string[], pdf: Buffer): string {
-  return execFileSync(command, args, { input: pdf, encoding: 'utf8' });
+  return execFileSync(command, args, { input: pdf, encoding: 'utf8', stdio: 'pipe' });
 }
 
 function extractPages(pdf: Buffer): string[] {

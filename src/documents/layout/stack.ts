@@ -52,3 +52,20 @@ function attachHeader(header: Box, body: Box): Box {
 export function createSection(header: Block, body: Block): Block {
   return (width) => attachHeader(header(width), body(width));
 }
+
+/** Stacks two blocks. If `second` must start a page, the end of `first` moves there with it. */
+export function keepWithPrevious(first: Block, second: Block, gap = 0): Block {
+  return (width) => joinBoxes(first(width), second(width), gap);
+}
+
+function joinBoxes(first: Box, second: Box, gap: number): Box {
+  const stack = stackBoxes([first, second], gap);
+  return {
+    ...stack,
+    split(maxHeight) {
+      const canStartSecond = splitBox(second, maxHeight - first.height - gap) !== null;
+      const parts = canStartSecond ? null : splitBox(first, Math.min(maxHeight, first.height - 1));
+      return parts ? [parts[0], joinBoxes(parts[1], second, gap)] : splitBox(stack, maxHeight);
+    },
+  };
+}

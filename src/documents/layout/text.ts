@@ -7,7 +7,7 @@ import { splitParagraphs, wrapParagraph } from './wrap-text';
 export type Alignment = 'left' | 'center' | 'right';
 
 export interface TextStyle {
-  /** At least 8, the minimum font size of Android's WebView. */
+  /** In CSS px, at least MIN_FONT_SIZE. */
   size: number;
   color: string;
   isBold?: boolean;
@@ -20,6 +20,9 @@ export interface Span {
   text: string;
   style: TextStyle;
 }
+
+/** Android's WebView enlarges smaller text, which would invalidate its measured width. */
+export const MIN_FONT_SIZE = 8;
 
 const DOT_SEPARATOR = ' · ';
 const LINE_HEIGHT_RATIO = 1.45;
@@ -114,11 +117,11 @@ export function createInlineText(
   };
 }
 
-/** Text whose font size is reduced, to no less than 8 px, until it fits on one line. */
+/** Text whose font size is reduced, to no less than MIN_FONT_SIZE, until it fits on one line. */
 export function createFittedText(text: string, style: TextStyle, align: Alignment): Block {
   return (width) => {
     const fittingSize = Math.floor((style.size * width) / measureSpan({ text, style }));
-    const size = Math.max(8, Math.min(style.size, fittingSize));
+    const size = Math.max(MIN_FONT_SIZE, Math.min(style.size, fittingSize));
     return createText(text, { ...style, size }, align)(width);
   };
 }

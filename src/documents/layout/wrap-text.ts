@@ -1,5 +1,6 @@
 import { type FontMetrics, measureText } from './measure-text';
 
+const PHONE_NUMBER_OR_WORD = /\+\d+(?: \d+){1,4}[^ ]*|[^ ]+/g;
 const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
 const CONTROL_OR_BIDI_OVERRIDE =
   /[\u0000-\u0008\u000E-\u001F\u007F-\u009F\u202A-\u202E\u2066-\u2069]/g;
@@ -37,7 +38,7 @@ export function wrapParagraph(paragraph: string, maxWidth: number, font: FontMet
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
-  for (const word of paragraph.split(' ')) {
+  for (const word of paragraph.match(PHONE_NUMBER_OR_WORD) ?? []) {
     breakWord(word, maxWidth, font).forEach((fragment, fragmentIndex) => {
       const fragmentWidth = measureText(fragment, font);
       if (

@@ -9,7 +9,7 @@ import type { CreditReason } from '@/domain/enums';
 import { formatQuantity } from '@/domain/money';
 
 import { CREDIT_REASON_LABELS, type Label, LABELS, PAYMENT_METHOD_LABELS } from '../labels';
-import type { DocumentModel, Field, AmountField } from './document-model';
+import type { DocumentModel, Fact, Field, AmountField } from './document-model';
 import { createDateField, createMoneyField, removeAbsent } from './fields';
 import { buildLineTable, NOT_APPLICABLE, type NumberColumn, RATE_TEXTS } from './line-table';
 import { buildCustomer, buildSeller } from './parties';
@@ -91,7 +91,7 @@ export function buildCreditNoteModel(document: CreditNoteDocument): DocumentMode
     mark: null,
     seller: buildSeller(seller, vatRegistered),
     customer: buildCustomer(LABELS.customer, customer, vatRegistered),
-    facts: removeAbsent<Field>([
+    facts: removeAbsent<Fact>([
       createDateField(LABELS.issueDate, creditNote.date),
       invoice.number && { label: LABELS.forInvoice, value: invoice.number },
       createDateField(LABELS.invoiceDate, invoice.issueDate),

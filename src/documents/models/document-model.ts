@@ -8,6 +8,12 @@ export interface Field {
   value: DocumentText;
 }
 
+/** A date or a document number. */
+export interface Fact {
+  label: Label;
+  value: string;
+}
+
 export interface AmountField {
   label: Label;
   value: string;
@@ -74,8 +80,7 @@ export interface DocumentModel {
   mark: StatusMark | null;
   seller: Party;
   customer: Party | null;
-  /** Dates and references. */
-  facts: Field[];
+  facts: Fact[];
   /** The main amounts. Receipts and reports print them in a panel; so do some templates. */
   figures: AmountField[];
   details: Field[];

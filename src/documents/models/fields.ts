@@ -4,14 +4,14 @@ import { toLocalDate } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
 
 import type { Label } from '../labels';
-import type { Field, AmountField } from './document-model';
+import type { AmountField, Fact } from './document-model';
 
 /** "2027-01-08" becomes "8 Jan 2027". */
 export function formatDocumentDate(date: string): string {
   return format(toLocalDate(date), 'd MMM yyyy');
 }
 
-export function createDateField(label: Label, date: string): Field {
+export function createDateField(label: Label, date: string): Fact {
   return { label, value: formatDocumentDate(date) };
 }
 

@@ -55,7 +55,7 @@ function getMark(invoice: PrintableInvoice, balanceFils: number): StatusMark | n
   if (invoice.voidedAt) return { label: LABELS.void, kind: 'cancelled' };
   if (balanceFils > 0) return null;
   const isFullyCredited = invoice.creditedFils === invoice.totalFils;
-  return { label: isFullyCredited ? LABELS.credited : LABELS.paidInFull, kind: 'settled' };
+  return { label: isFullyCredited ? LABELS.creditedInFull : LABELS.paidInFull, kind: 'settled' };
 }
 
 function getNumberColumns(invoice: PrintableInvoice): NumberColumn<PrintableInvoiceLine>[] {

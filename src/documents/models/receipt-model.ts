@@ -1,7 +1,7 @@
 import type { CustomerSnapshot, Invoice, Payment, SellerSnapshot } from '@/api/schema';
 
 import { LABELS, PAYMENT_METHOD_LABELS } from '../labels';
-import type { DocumentModel, Field } from './document-model';
+import type { DocumentModel, Fact, Field } from './document-model';
 import { createDateField, createMoneyField, removeAbsent } from './fields';
 import { buildCustomer, buildSeller } from './parties';
 
@@ -48,7 +48,7 @@ export function buildReceiptModel(receipt: ReceiptDocument): DocumentModel {
     mark: payment.reversedOn ? { label: LABELS.reversed, kind: 'cancelled' } : null,
     seller: buildSeller(seller, invoice.vatRegistered),
     customer: buildCustomer(LABELS.receivedFrom, customer, invoice.vatRegistered),
-    facts: removeAbsent<Field>([
+    facts: removeAbsent<Fact>([
       createDateField(LABELS.date, payment.date),
       invoice.number && { label: LABELS.forInvoice, value: invoice.number },
     ]),

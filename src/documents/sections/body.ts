@@ -2,7 +2,7 @@ import { type Label, LABELS } from '../labels';
 import { type Block, EMPTY_BOX, keepTogether, type OptionalBlock } from '../layout/box';
 import { createFrame } from '../layout/frame';
 import { createRow } from '../layout/row';
-import { createSection, createStack } from '../layout/stack';
+import { createSection, createStack, keepWithPrevious } from '../layout/stack';
 import { createText } from '../layout/text';
 import { splitParagraphs } from '../layout/wrap-text';
 import type { DocumentModel } from '../models/document-model';
@@ -59,11 +59,14 @@ export function createBody(
   theme: Theme,
   closing: OptionalBlock = null,
 ): Block {
+  const tables = createStack(
+    model.tables.map((table) => createTable(table, theme)),
+    theme.sectionGap,
+  );
   return createStack(
     [
       createDetailRows(model.details, theme),
-      ...model.tables.map((table) => createTable(table, theme)),
-      createSummary(model, theme, closing),
+      keepWithPrevious(tables, createSummary(model, theme, closing), theme.sectionGap),
     ],
     theme.sectionGap,
   );

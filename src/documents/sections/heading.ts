@@ -9,8 +9,8 @@ import {
   measureInlineText,
   type TextStyle,
 } from '../layout/text';
-import type { DocumentModel, Field, StatusMark } from '../models/document-model';
-import { createLabel, createLabelSpans, createStackedLabel, createValue } from './bilingual-text';
+import type { DocumentModel, Fact, StatusMark } from '../models/document-model';
+import { createLabel, createLabelSpans, createStackedLabel } from './bilingual-text';
 import type { Typography } from './theme';
 
 export const MARK_COLORS: Record<StatusMark['kind'], { color: string; background: string }> = {
@@ -54,11 +54,11 @@ export function createTitle(model: DocumentModel, style: TitleStyle, align: Alig
 }
 
 /** Facts side by side, each under its label. */
-export function createFactColumns(facts: Field[], type: Typography, align: Alignment): Block {
+export function createFactColumns(facts: Fact[], type: Typography, align: Alignment): Block {
   const valueStyle = { ...type.body, isBold: true };
   const columns = facts.map(({ label, value }) => ({
     block: createStack(
-      [createStackedLabel(label, type.label, align), createValue(value, valueStyle, align)],
+      [createStackedLabel(label, type.label, align), createFittedText(value, valueStyle, align)],
       2,
     ),
   }));
@@ -66,6 +66,6 @@ export function createFactColumns(facts: Field[], type: Typography, align: Align
 }
 
 /** The width that `createFactColumns` needs for dates and document numbers. */
-export function getFactColumnsWidth(facts: Field[]): number {
+export function getFactColumnsWidth(facts: Fact[]): number {
   return facts.length > 2 ? 290 : facts.length * 110;
 }

@@ -1,6 +1,6 @@
 import { formatAmount } from '@/domain/money';
 
-import { measureSpan } from '../layout/text';
+import { measureSpan, MIN_FONT_SIZE } from '../layout/text';
 import type { DescriptionCell, DocumentText, Table, TableCell } from '../models/document-model';
 import { createLabelSpans } from './bilingual-text';
 import type { Theme } from './theme';
@@ -20,7 +20,11 @@ export interface TableLayout {
 const MIN_TEXT_COLUMN_WIDTH = 140;
 const MAX_CODE_COLUMN_WIDTH = 130;
 const MIN_SINGLE_TIER_FONT_SIZE = 10;
-const MIN_FONT_SIZE = 8;
+const MAX_UNWRAPPED_LABEL_LENGTH = 15;
+
+/** Spare width first widens the text columns by this much, then each fitted column. */
+const RESERVED_TEXT_WIDTH = 110;
+const MAX_EXTRA_COLUMN_WIDTH = 28;
 
 export function formatCell(cell: TableCell): DocumentText | DescriptionCell {
   return typeof cell === 'object' && 'fils' in cell ? formatAmount(cell.fils) : cell;
@@ -39,7 +43,9 @@ function measureColumns(table: Table, theme: Theme, fontSize: number): PlacedCol
     if (kind === 'text') return { columnIndex };
     const labelWords = createLabelSpans(label, headerLabel).flatMap((span) =>
       // A long label wraps at its spaces instead of widening the column.
-      span.text.length > 12 ? span.text.split(' ').map((text) => ({ ...span, text })) : [span],
+      span.text.length > MAX_UNWRAPPED_LABEL_LENGTH
+        ? span.text.split(' ').map((text) => ({ ...span, text }))
+        : [span],
     );
     const cellSpans = table.rows
       .flatMap(({ cells }) => getCellTexts(cells[columnIndex] ?? ''))
@@ -66,7 +72,10 @@ function distributeWidth(
   const spareWidth = tableWidth - sumWidths(columns);
   const hasTextColumn = columns.some(({ width }) => width === undefined);
   const extraWidth = hasTextColumn
-    ? Math.min(28, Math.max(0, Math.floor((spareWidth - 110) / columns.length)))
+    ? Math.min(
+        MAX_EXTRA_COLUMN_WIDTH,
+        Math.max(0, Math.floor((spareWidth - RESERVED_TEXT_WIDTH) / columns.length)),
+      )
     : spareWidth / columns.length;
   return columns.map((column) =>
     column.width === undefined || table.columns[column.columnIndex]?.kind === 'index'

@@ -1,6 +1,6 @@
 import { LABELS } from '../labels';
 import { type Block, keepTogether } from '../layout/box';
-import { createFrame, type FrameStyle, measureFrame } from '../layout/frame';
+import { createBar, createFrame, type FrameStyle, measureFrame } from '../layout/frame';
 import { createRow } from '../layout/row';
 import { createSection, createStack } from '../layout/stack';
 import { type Alignment, createText, type TextStyle } from '../layout/text';
@@ -8,6 +8,8 @@ import type { Table, TableCell, TableColumn, TableRow } from '../models/document
 import { createLabel, createStackedLabel, createValue } from './bilingual-text';
 import { formatCell, layOutTable, type TableLayout } from './table-columns';
 import type { Theme } from './theme';
+
+const MAX_BOLD_TITLE_LENGTH = 120;
 
 function getAlignment(column: TableColumn | undefined): Alignment {
   return column?.kind === 'number' ? 'right' : 'left';
@@ -20,7 +22,7 @@ function createCell(cell: TableCell, style: TextStyle, align: Alignment, theme: 
   return createStack([
     createText(content.title, {
       ...theme.body,
-      isBold: theme.name.isBold,
+      isBold: theme.name.isBold && content.title.length <= MAX_BOLD_TITLE_LENGTH,
       size: Math.max(style.size, 10),
     }),
     createText(content.detail, detailStyle),
@@ -37,12 +39,13 @@ function createTableRow(
   const { cellPadding, columnGap, dividerColor } = theme.table;
   const [top, right, bottom, left] = cellPadding;
   const tiers = layout.tiers.map((tier, tierIndex) => {
-    const padding = [tierIndex === 0 ? top : 0, right, bottom, left] as const;
+    const padding = [tierIndex === 0 || dividerColor ? top : 0, right, bottom, left] as const;
     const columns = tier.map(({ columnIndex, width }) => {
       const cell = cells[columnIndex];
       return { block: cell ? createFrame(cell, { padding }) : null, width };
     });
-    return keepTogether(createRow(columns, { gap: columnGap, dividerColor }));
+    const rule = tierIndex > 0 && dividerColor !== undefined && createBar(1, dividerColor);
+    return keepTogether(createStack([rule, createRow(columns, { gap: columnGap, dividerColor })]));
   });
   return keepTogether(createFrame(createStack(tiers), frame));
 }

@@ -42,7 +42,7 @@ const theme: Theme = {
     grandRow: { padding: createInsets(10, 18), background: BLUSH, radius: 21 },
     grandText: { size: 15, color: ROSE },
   },
-  detailRow: { padding: createInsets(10, 6), border: BOTTOM_RULE },
+  detailRow: { padding: createInsets(7, 6), border: BOTTOM_RULE },
   figure: {
     panel: { padding: createInsets(16, 40), background: BLUSH, radius: 48 },
     amount: { size: 32, color: ROSE },

@@ -42,7 +42,7 @@ const theme: Theme = {
     grandRow: { padding: createInsets(12), background: NAVY, radius: 8 },
     grandText: { size: 15, color: '#FFFFFF' },
   },
-  detailRow: { padding: createInsets(12, 4), border: BOTTOM_RULE },
+  detailRow: { padding: createInsets(10, 4), border: BOTTOM_RULE },
   figure: {
     panel: { padding: createInsets(16), background: TINT, radius: 12 },
     amount: { size: 32, color: NAVY, isBold: true },

@@ -28,7 +28,7 @@ const theme: Theme = {
     headerLabel: { size: 8.5, color: GREY, isUppercase: true, letterSpacing: 0.5 },
     row: { border: BOTTOM_HAIRLINE },
     totalRow: { border: { widths: [0, 0, 1, 0], color: BLACK } },
-    cellPadding: [11, 0, 11, 0],
+    cellPadding: createInsets(10, 0),
     columnGap: 12,
   },
   totals: {
@@ -38,7 +38,7 @@ const theme: Theme = {
     grandRow: { padding: createInsets(10, 0), border: { widths: [1, 0, 1, 0], color: BLACK } },
     grandText: { size: 15, color: BLACK },
   },
-  detailRow: { padding: createInsets(11, 0), border: BOTTOM_HAIRLINE },
+  detailRow: { padding: createInsets(7, 0), border: BOTTOM_HAIRLINE },
   figure: {
     panel: { padding: createInsets(18, 0), border: { widths: [1, 0, 1, 0], color: BLACK } },
     amount: { size: 34, color: BLACK },

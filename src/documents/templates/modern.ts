@@ -31,15 +31,15 @@ const theme: Theme = {
     row: { padding: ROW_PADDING, background: TINT, radius: 10 },
     alternateRow: { padding: ROW_PADDING },
     totalRow: { padding: ROW_PADDING, background: MINT, radius: 10 },
-    cellPadding: createInsets(11, 6),
+    cellPadding: createInsets(10, 6),
   },
   totals: {
-    width: 340,
+    width: 360,
     row: { padding: createInsets(6, 12) },
     grandRow: { padding: createInsets(8, 12) },
-    grandText: { size: 20, color: TEAL, isBold: true },
+    grandText: { size: 18, color: TEAL, isBold: true },
   },
-  detailRow: { padding: createInsets(9, 0) },
+  detailRow: { padding: createInsets(7, 0) },
   figure: { panel: {}, amount: { size: 40, color: WHITE, isBold: true } },
 };
 

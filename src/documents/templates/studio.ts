@@ -39,7 +39,7 @@ const theme: Theme = {
     grandRow: { padding: createInsets(10), background: AMBER },
     grandText: { size: 14, color: CHARCOAL, isBold: true },
   },
-  detailRow: { padding: createInsets(11, 0), border: BOTTOM_RULE },
+  detailRow: { padding: createInsets(9, 0), border: BOTTOM_RULE },
   figure: {
     panel: { padding: [2, 0, 0, 14], border: { widths: [0, 0, 0, 5], color: AMBER } },
     amount: { size: 26, color: CHARCOAL, isBold: true },
