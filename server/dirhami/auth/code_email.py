@@ -1,0 +1,34 @@
+import structlog
+
+from dirhami.auth.codes import CODE_LIFETIME_MINUTES
+from dirhami.auth.schemas import Language
+from dirhami.errors import ErrorCode, UnavailableError
+from dirhami.mail import Mail, MailSender
+
+SUBJECTS: dict[Language, str] = {
+    "en": "Your Dirhami sign-in code",
+    "ar": "رمز تسجيل الدخول إلى درهمي",
+}
+TEXTS: dict[Language, str] = {
+    "en": (
+        "Your Dirhami sign-in code is:\n\n{code}\n\n"
+        "It works once and expires in {minutes} minutes. Do not share it with anyone.\n"
+        "If you did not ask for it, you can ignore this email.\n"
+    ),
+    "ar": (
+        "رمز تسجيل الدخول إلى درهمي هو:\n\n{code}\n\n"
+        "يُستخدم الرمز مرة واحدة وتنتهي صلاحيته خلال {minutes} دقائق. لا تشاركه مع أي شخص.\n"
+        "إذا لم تطلب هذا الرمز، يمكنك تجاهل هذه الرسالة.\n"
+    ),
+}
+
+logger = structlog.get_logger()
+
+
+async def send_code_email(sender: MailSender, email: str, code: str, language: Language) -> None:
+    text = TEXTS[language].format(code=code, minutes=CODE_LIFETIME_MINUTES)
+    try:
+        await sender.send(Mail(to=email, subject=SUBJECTS[language], text=text))
+    except OSError as error:
+        logger.error("mail_failed", error_type=type(error).__name__)
+        raise UnavailableError(ErrorCode.MAIL_UNAVAILABLE, "email could not be sent") from error

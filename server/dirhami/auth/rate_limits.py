@@ -1,0 +1,54 @@
+"""Fixed-window limits on sign-in requests, kept in the database so that processes share them."""
+
+from datetime import timedelta
+
+from sqlalchemy import case
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dirhami.auth.models import RateLimitRow
+from dirhami.context import AppContext
+from dirhami.errors import ErrorCode, RateLimitError
+
+WINDOW = timedelta(hours=1)
+
+
+async def count_request(
+    session: AsyncSession, context: AppContext, scope: str, key: str, hourly_limit: int
+) -> None:
+    now = context.get_now()
+    is_expired = RateLimitRow.expires_at <= now
+    request_counts = await session.scalars(
+        insert(RateLimitRow)
+        .values(
+            key_hash=context.calculate_hash(scope, key.encode()),
+            request_count=1,
+            expires_at=now + WINDOW,
+        )
+        .on_conflict_do_update(
+            index_elements=[RateLimitRow.key_hash],
+            set_={
+                "request_count": case((is_expired, 1), else_=RateLimitRow.request_count + 1),
+                "expires_at": case((is_expired, now + WINDOW), else_=RateLimitRow.expires_at),
+            },
+        )
+        .returning(RateLimitRow.request_count)
+    )
+    if request_counts.one() > hourly_limit:
+        raise RateLimitError(ErrorCode.RATE_LIMITED, f"{scope} exceed hourly_limit={hourly_limit}")
+
+
+async def count_code_request(
+    session: AsyncSession, context: AppContext, email: str, client_address: str
+) -> None:
+    client_limit = context.settings.hourly_code_limit_per_client
+    email_limit = context.settings.hourly_code_limit_per_email
+    await count_request(session, context, "codes per client", client_address, client_limit)
+    await count_request(session, context, "codes per email", email.lower(), email_limit)
+
+
+async def count_verification(
+    session: AsyncSession, context: AppContext, client_address: str
+) -> None:
+    limit = context.settings.hourly_verification_limit_per_client
+    await count_request(session, context, "verifications per client", client_address, limit)

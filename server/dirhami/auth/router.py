@@ -1,0 +1,44 @@
+from fastapi import APIRouter
+
+from dirhami.accounts.schemas import Account
+from dirhami.accounts.service import get_or_create_user
+from dirhami.auth import codes, rate_limits, sessions
+from dirhami.auth.cleanup import delete_expired_rows
+from dirhami.auth.code_email import send_code_email
+from dirhami.auth.schemas import CodeRequestInput, CodeVerificationInput, SignInResult
+from dirhami.web.dependencies import ClientAddress, Context, CurrentSession
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/code", operation_id="auth.requestCode", status_code=204)
+async def request_code(body: CodeRequestInput, context: Context, client: ClientAddress) -> None:
+    """Emails a six-digit code. The response is the same for known and unknown addresses."""
+    async with context.database.begin() as session:
+        await rate_limits.count_code_request(session, context, body.email, client)
+        code = await codes.create_code(session, context, body.email)
+        await delete_expired_rows(session, context.get_now())
+    await send_code_email(context.services.mail_sender, body.email, code, body.language)
+
+
+@router.post("/verify", operation_id="auth.verifyCode")
+async def verify_code(
+    body: CodeVerificationInput, context: Context, client: ClientAddress
+) -> SignInResult:
+    """Exchanges a code for a session token, and creates the account on first use."""
+    # Each count commits before the check that may fail, so that a failed guess is counted.
+    async with context.database.begin() as session:
+        await rate_limits.count_verification(session, context, client)
+    async with context.database.begin() as session:
+        await codes.count_attempt(session, context, body.email)
+    async with context.database.begin() as session:
+        await codes.consume_code(session, context, body.email, body.code)
+        user = await get_or_create_user(session, context, body.email)
+        token = sessions.create_session(session, context, user.id)
+    return SignInResult(token=token, account=Account.model_validate(user))
+
+
+@router.post("/sign-out", operation_id="auth.signOut", status_code=204)
+async def sign_out(context: Context, current_session: CurrentSession) -> None:
+    async with context.database.begin() as session:
+        await sessions.revoke_session(session, current_session)

@@ -1,0 +1,97 @@
+"""The `dirhami` command. Its settings come from environment variables."""
+
+import asyncio
+import logging
+from collections.abc import Awaitable, Callable
+from typing import Annotated, TypeVar
+from uuid import UUID
+
+import typer
+from pydantic import ValidationError
+from pydantic_settings import BaseSettings
+
+from dirhami.app import create_app
+from dirhami.changes import epoch
+from dirhami.context import AppContext, create_context
+from dirhami.database import key_rotation
+from dirhami.database.migrate import migrate_database
+from dirhami.logs import configure_logging
+from dirhami.mail import SmtpMailSender
+from dirhami.media.store import DirectoryMediaStore
+from dirhami.services import RandomCodeGenerator, Services, SystemClock
+from dirhami.settings import DatabaseSettings, Settings, SmtpSettings
+from dirhami.web.server import create_server
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+ResultT = TypeVar("ResultT")
+
+app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Exit with one line for each missing or invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        prefix = settings_class.model_config["env_prefix"]
+        for detail in error.errors():
+            typer.echo(f"{prefix}{str(detail['loc'][0]).upper()}: {detail['msg']}", err=True)
+        raise typer.Exit(1) from None
+
+
+def create_services(settings: Settings) -> Services:
+    return Services(
+        clock=SystemClock(),
+        code_generator=RandomCodeGenerator(),
+        mail_sender=SmtpMailSender(load_settings(SmtpSettings)),
+        media_store=DirectoryMediaStore(settings.media_directory),
+    )
+
+
+def run_with_context(run: Callable[[AppContext], Awaitable[ResultT]]) -> ResultT:
+    settings = load_settings(Settings)
+    context = create_context(settings, create_services(settings))
+
+    async def run_and_close() -> ResultT:
+        try:
+            return await run(context)
+        finally:
+            await context.database.close()
+
+    return asyncio.run(run_and_close())
+
+
+@app.command()
+def serve(
+    host: Annotated[str, typer.Option(envvar="HOST")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
+) -> None:
+    """Run one API process. A reverse proxy in front of it terminates TLS."""
+    settings = load_settings(Settings)
+    configure_logging(logging.INFO)
+    create_server(create_app(settings, create_services(settings)), host, port).run()
+
+
+@app.command()
+def migrate() -> None:
+    """Create or upgrade the tables."""
+    asyncio.run(migrate_database(load_settings(DatabaseSettings).database_url))
+    typer.echo("The database schema is current.")
+
+
+@app.command()
+def rotate_keys() -> None:
+    """Re-encrypt all data with the first key of ENCRYPTION_KEYS."""
+    rewritten_count = run_with_context(key_rotation.rotate_keys)
+    typer.echo(f"Re-encrypted {rewritten_count} rows and files.")
+
+
+@app.command()
+def rotate_epoch() -> None:
+    """Make every device download its records again. Run it after a database restore."""
+
+    async def rotate(context: AppContext) -> UUID:
+        async with context.database.begin() as session:
+            return await epoch.rotate_epoch(session, context.get_now())
+
+    typer.echo(f"The database epoch is now {run_with_context(rotate)}.")

@@ -1,0 +1,58 @@
+"""Outgoing email."""
+
+import asyncio
+import smtplib
+import ssl
+from dataclasses import dataclass
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid
+from typing import Protocol
+
+from dirhami.settings import SmtpSettings
+
+
+@dataclass(frozen=True)
+class Mail:
+    to: str
+    subject: str
+    text: str
+
+
+class MailSender(Protocol):
+    async def send(self, mail: Mail) -> None:
+        """Raise OSError if mail was not accepted for delivery."""
+
+
+class SmtpMailSender:
+    def __init__(self, settings: SmtpSettings) -> None:
+        self._settings = settings
+        # smtplib does not verify certificates unless it is given a context.
+        self._tls_context = ssl.create_default_context()
+
+    async def send(self, mail: Mail) -> None:
+        await asyncio.to_thread(self._send_message, self._build_message(mail))
+
+    def _build_message(self, mail: Mail) -> EmailMessage:
+        message = EmailMessage()
+        message["From"] = self._settings.sender
+        message["To"] = mail.to
+        message["Subject"] = mail.subject
+        message["Date"] = formatdate(usegmt=True)
+        message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
+        message.set_content(mail.text, cte="quoted-printable")
+        return message
+
+    def _connect(self) -> smtplib.SMTP:
+        host, port = self._settings.host, self._settings.port
+        timeout = self._settings.timeout_seconds
+        if self._settings.security == "tls":
+            return smtplib.SMTP_SSL(host, port, timeout=timeout, context=self._tls_context)
+        return smtplib.SMTP(host, port, timeout=timeout)
+
+    def _send_message(self, message: EmailMessage) -> None:
+        with self._connect() as smtp:
+            if self._settings.security == "starttls":
+                smtp.starttls(context=self._tls_context)
+            if self._settings.username:
+                smtp.login(self._settings.username, self._settings.password.get_secret_value())
+            smtp.send_message(message)

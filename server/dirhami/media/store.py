@@ -1,0 +1,40 @@
+"""Storage of media files, which arrive here already encrypted."""
+
+import asyncio
+import os
+from pathlib import Path
+from typing import Protocol
+from uuid import UUID, uuid4
+
+import aiofiles
+import aiofiles.os
+
+
+class MediaStore(Protocol):
+    async def write(self, user_id: UUID, media_id: UUID, content: bytes) -> None:
+        """Store content durably, replacing any earlier content atomically."""
+
+    async def read(self, user_id: UUID, media_id: UUID) -> bytes:
+        """Raise FileNotFoundError if nothing is stored."""
+
+
+class DirectoryMediaStore:
+    """Keeps each file at <directory>/<user id>/<media id>."""
+
+    def __init__(self, directory: Path) -> None:
+        self._directory = directory
+
+    async def write(self, user_id: UUID, media_id: UUID, content: bytes) -> None:
+        user_directory = self._directory / str(user_id)
+        temporary_path = user_directory / f"{uuid4()}.tmp"
+        await aiofiles.os.makedirs(user_directory, exist_ok=True)
+        async with aiofiles.open(temporary_path, "wb") as file:
+            await file.write(content)
+            await file.flush()
+            await asyncio.to_thread(os.fsync, file.fileno())
+        await aiofiles.os.replace(temporary_path, user_directory / str(media_id))
+
+    async def read(self, user_id: UUID, media_id: UUID) -> bytes:
+        async with aiofiles.open(self._directory / str(user_id) / str(media_id), "rb") as file:
+            content: bytes = await file.read()
+        return content

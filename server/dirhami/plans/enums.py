@@ -1,0 +1,18 @@
+from enum import StrEnum
+
+
+class PlanId(StrEnum):
+    FREE = "free"
+    STANDARD = "standard"
+    PRO = "pro"
+
+
+class PlanStatus(StrEnum):
+    ACTIVE = "active"
+    PAST_DUE = "past_due"
+    CANCELLED = "cancelled"
+
+
+class BillingPeriod(StrEnum):
+    MONTHLY = "monthly"
+    ANNUAL = "annual"

@@ -1,0 +1,66 @@
+"""FastAPI dependencies. All are async, because FastAPI runs a synchronous one in a thread."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Header, Request
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from dirhami.auth.sessions import ActiveSession, authenticate_token
+from dirhami.context import AppContext
+from dirhami.errors import ErrorCode, UnauthenticatedError
+from dirhami.writes.idempotency import IdempotentRequest
+from dirhami.writes.writer import Writer
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_context)]
+
+
+async def get_client_address(request: Request) -> str:
+    """Return the peer's IP address, which is unknown on a Unix socket."""
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]
+
+
+async def get_current_session(
+    context: Context,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> ActiveSession:
+    if credentials is None:
+        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "bearer token is missing")
+    return await authenticate_token(context, credentials.credentials)
+
+
+CurrentSession = Annotated[ActiveSession, Depends(get_current_session)]
+
+
+async def get_user_id(current_session: CurrentSession) -> UUID:
+    return current_session.user_id
+
+
+UserId = Annotated[UUID, Depends(get_user_id)]
+
+
+async def get_request_writer(
+    request: Request,
+    current_session: CurrentSession,
+    idempotency_key: Annotated[str, Header(alias="Idempotency-Key", pattern=r"^[!-~]{1,200}$")],
+) -> Writer:
+    context = await get_context(request)
+    request_line = f"{request.method} {request.url.path}\n".encode()
+    request_hash = context.calculate_hash("request", request_line + await request.body())
+    idempotent_request = IdempotentRequest(idempotency_key, request_hash)
+    return Writer(context, current_session.user_id, idempotent_request)
+
+
+RequestWriter = Annotated[Writer, Depends(get_request_writer)]

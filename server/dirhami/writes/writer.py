@@ -1,0 +1,70 @@
+"""The one code path of every write to a user's records."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from typing import Concatenate, ParamSpec
+from uuid import UUID
+
+from sqlalchemy import bindparam, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dirhami.accounts.models import UserRow
+from dirhami.changes.notifications import notify_change
+from dirhami.changes.record_tables import build_change_set
+from dirhami.changes.schemas import ChangeSet
+from dirhami.context import AppContext
+from dirhami.errors import ErrorCode, UnauthenticatedError
+from dirhami.writes.idempotency import IdempotentRequest, find_replayed_rows, store_request
+from dirhami.writes.write import Write
+
+Parameters = ParamSpec("Parameters")
+
+# One statement locks the user, takes the next change sequence and queues the notification.
+# A rollback undoes all three.
+LOCK_USER = (
+    update(UserRow)
+    .where(UserRow.id == bindparam("user_id"))
+    .values(change_seq=UserRow.change_seq + 1)
+    .returning(UserRow, notify_change(UserRow.id))
+    .execution_options(synchronize_session=False)
+)
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> UserRow:
+    user: UserRow | None = await session.scalar(LOCK_USER, {"user_id": user_id})
+    if user is None:
+        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, f"user_id={user_id} does not exist")
+    return user
+
+
+@dataclass(frozen=True)
+class Writer:
+    """request is None for a write that does not come over HTTP."""
+
+    context: AppContext
+    user_id: UUID
+    request: IdempotentRequest | None = None
+
+    async def run(
+        self,
+        apply: Callable[Concatenate[Write, Parameters], Awaitable[object]],
+        *args: Parameters.args,
+        **kwargs: Parameters.kwargs,
+    ) -> ChangeSet:
+        """Run apply(write, ...) in a transaction, commit, and return the changed records.
+
+        The user's lock serialises all writes of an account, which protects numbering, balances
+        and limits. If apply raises, nothing is stored and no number is consumed.
+        """
+        async with self.context.database.begin() as session:
+            write = Write(session, await lock_user(session, self.user_id), self.context.get_now())
+            if self.request is not None:
+                replayed_rows = await find_replayed_rows(write, self.request)
+                if replayed_rows is not None:
+                    changes = build_change_set(replayed_rows, write.today)
+                    await session.rollback()
+                    return changes
+            await apply(write, *args, **kwargs)
+            if self.request is not None:
+                store_request(write, self.request)
+        return build_change_set(write.changed_rows, write.today)
