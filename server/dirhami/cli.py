@@ -68,8 +68,9 @@ def serve(
 ) -> None:
     """Run one API process. A reverse proxy in front of it terminates TLS."""
     settings = load_settings(Settings)
+    services = create_services(settings)
     configure_logging(logging.INFO)
-    create_server(create_app(settings, create_services(settings)), host, port).run()
+    create_server(create_app(settings, services), host, port).run()
 
 
 @app.command()
