@@ -1,0 +1,8 @@
+import '@expo/metro-runtime';
+import './preview.css';
+
+import { registerApp } from '@/register-app';
+
+import { createDevServices } from './services';
+
+registerApp(createDevServices());

@@ -1,0 +1,25 @@
+import { type ReactElement, useState } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+
+import { useColors } from '@/theme/use-colors';
+
+/** Returns a scroll view's `refreshControl`, which spins until `onRefresh` settles. */
+export function useRefreshControl(
+  onRefresh: (() => Promise<unknown>) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const colors = useColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      tintColor={colors.muted}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+      onRefresh={() => {
+        setIsRefreshing(true);
+        void onRefresh().finally(() => setIsRefreshing(false));
+      }}
+    />
+  );
+}

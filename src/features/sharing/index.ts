@@ -1,0 +1,5 @@
+export { DocumentCard, DocumentViewer } from './document-card';
+export { DocumentPage } from './document-page';
+export { ShareButtons, SuccessActions } from './share-buttons';
+export type { PrintableDocument } from './use-document';
+export { type DocumentShare, useExportPdf } from './use-share-document';

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { ErrorState } from '@/components/data/error-state';
+import { Notice } from '@/components/ui/notice';
+import { useTranslation } from '@/i18n';
+import { NetworkError, type ServerQueryResult, useSyncStatus } from '@/sync';
+
+interface ServerDataProps<Data> {
+  query: ServerQueryResult<Data>;
+  skeleton: ReactNode;
+  children(data: Data): ReactNode;
+}
+
+/** Selects what a server query shows: its skeleton, its error, or its data with their age. */
+export function ServerData<Data>({ query, skeleton, children }: ServerDataProps<Data>): ReactNode {
+  if (query.data === undefined) {
+    return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+  }
+  return (
+    <>
+      <DataAgeNotice query={query} />
+      {children(query.data)}
+    </>
+  );
+}
+
+/** Says how old a stored result is, for as long as it cannot be refreshed. */
+export function DataAgeNotice({ query }: { query: ServerQueryResult<unknown> }): ReactNode {
+  const { t, formatAge } = useTranslation();
+  const isOffline = !useSyncStatus().isOnline || query.error instanceof NetworkError;
+  if (query.updatedAt === null || (!isOffline && !query.error)) return null;
+  const messageKey = isOffline ? 'syncStatus.dataAge' : 'syncStatus.staleData';
+  return (
+    <Notice icon="time-outline" message={t(messageKey, { time: formatAge(query.updatedAt) })} />
+  );
+}

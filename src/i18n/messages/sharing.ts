@@ -1,0 +1,24 @@
+import { defineMessages } from '../define-messages';
+
+export const sharing = defineMessages(
+  {
+    whatsApp: 'WhatsApp',
+    email: 'Email',
+    other: 'Other',
+    viaWhatsApp: 'Share via WhatsApp',
+    viaEmail: 'Share via email',
+    viaOther: 'Share another way',
+    preview: 'Preview of %{title}',
+    openPreview: 'Open full-screen preview',
+  },
+  {
+    whatsApp: 'واتساب',
+    email: 'البريد',
+    other: 'أخرى',
+    viaWhatsApp: 'مشاركة عبر واتساب',
+    viaEmail: 'مشاركة عبر البريد',
+    viaOther: 'مشاركة بطريقة أخرى',
+    preview: 'معاينة %{title}',
+    openPreview: 'فتح المعاينة بملء الشاشة',
+  },
+);
