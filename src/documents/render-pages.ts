@@ -1,10 +1,10 @@
 import type { DocumentAssets } from './assets';
 import { LABELS } from './labels';
-import { type Box, paginateBox } from './layout/box';
+import { type Block, type Box, paginateBox } from './layout/box';
 import { escapeHtml } from './layout/escape-html';
 import { createFrame } from './layout/frame';
 import { createRow } from './layout/row';
-import { createInlineText } from './layout/text';
+import { createInlineText, measureInlineText } from './layout/text';
 import type { DocumentModel, StatusMark } from './models/document-model';
 import { createStackedLabel } from './sections/bilingual-text';
 import { MARK_COLORS } from './sections/heading';
@@ -24,9 +24,12 @@ function layOutFooter(model: DocumentModel, template: Template, pageCounter: str
   const style = { size: 9.5, color: theme.label.color };
   const toSpans = (texts: (string | null)[]) => texts.map((text) => ({ text: text ?? '', style }));
   const { name, trn } = model.seller;
-  const seller = createInlineText(
-    toSpans(trn ? [name, `${LABELS.trn.en} ${trn}`, LABELS.trn.ar] : [name]),
-  );
+  const trnTexts = trn ? [`${LABELS.trn.en} ${trn}`, LABELS.trn.ar] : [];
+  // A name that needs more than one line prints only in the heading, so the footer stays low.
+  const seller: Block = (width) => {
+    const doesNameFit = measureInlineText(toSpans([name])) <= width;
+    return createInlineText(toSpans(doesNameFit ? [name, ...trnTexts] : trnTexts))(width);
+  };
   const page = createInlineText(toSpans([model.number, pageCounter]), 'right');
   const footer = createFrame(
     createRow([{ block: seller }, { block: page, width: 170 }], { gap: 12 }),

@@ -4,7 +4,6 @@ import {
   createNumberedLines,
   createReceiptDocument,
   createReport,
-  CUSTOMER,
   type InvoiceOverrides,
   SELLER,
 } from '@test/documents/factories';
@@ -166,16 +165,21 @@ it('explains on a receipt the part of the balance that credit notes removed', ()
 it("adds the seller's emirate to an address that lacks it", () => {
   const seller = { ...SELLER, address: 'Shop 4', emirate: 'sharjah' as const };
 
-  const html = renderInvoiceHtml(
-    { ...createInvoiceDocument(), seller, customer: CUSTOMER },
-    assets,
-  );
+  const html = renderInvoiceHtml({ ...createInvoiceDocument(), seller }, assets);
 
   expect(getText(html)).toContain('Shop 4 Sharjah');
 });
 
 it('says that an empty report table has no entries', () => {
   expect(getText(renderReportHtml(createReport(0), assets))).toContain('No entries');
+});
+
+it('omits from the footer a seller name that needs more than one line', () => {
+  const seller = { ...SELLER, tradeName: 'W'.repeat(200) };
+
+  const html = renderInvoiceHtml({ ...createInvoiceDocument(), seller }, assets);
+
+  expect(html.slice(html.indexOf('class="footer"'))).not.toContain('WW');
 });
 
 it('rejects an unknown template id', () => {

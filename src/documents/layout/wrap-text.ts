@@ -22,12 +22,19 @@ function breakWord(word: string, maxWidth: number, font: FontMetrics): string[] 
   if (measureText(word, font) <= maxWidth) return [word];
   const fragments: string[] = [];
   let fragment = '';
+  let fragmentWidth = 0;
+  let previousCharacter = '';
   for (const character of word) {
-    if (fragment !== '' && measureText(fragment + character, font) > maxWidth) {
+    // An Arabic letter narrows when the next one joins it, so the pair is measured.
+    fragmentWidth +=
+      measureText(previousCharacter + character, font) - measureText(previousCharacter, font);
+    if (fragment !== '' && fragmentWidth > maxWidth) {
       fragments.push(fragment);
       fragment = '';
+      fragmentWidth = measureText(character, font);
     }
     fragment += character;
+    previousCharacter = character;
   }
   return [...fragments, fragment];
 }
