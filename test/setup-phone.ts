@@ -1,1 +1,8 @@
-export {};
+// The libraries' own Jest mocks, for native modules that jest-expo does not cover.
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
