@@ -16,6 +16,7 @@ export { items } from './items';
 export { more } from './more';
 export { payments } from './payments';
 export { photos } from './photos';
+export { periods } from './periods';
 export { plans } from './plans';
 export { reports } from './reports';
 export { settings } from './settings';

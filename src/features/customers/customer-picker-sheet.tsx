@@ -1,0 +1,75 @@
+import { type ReactNode, useMemo, useState } from 'react';
+
+import { ListRow } from '@/components/data/list-row';
+import { getContactSearchText } from '@/components/form/contact-schema';
+import { SearchSheet } from '@/components/layout/search-sheet';
+import { Avatar, Tile } from '@/components/ui/tile';
+import { sortByName } from '@/domain/sorting';
+import { useTranslation } from '@/i18n';
+import { useRecords } from '@/sync';
+
+import { CustomerFormSheet } from './customer-form-sheet';
+
+interface CustomerPickerSheetProps {
+  /** Applies to a customer created in the sheet. */
+  isAddressRequired?: boolean;
+  onSelect(customerId: string): void;
+  onClose(): void;
+}
+
+/** Picks an active customer or creates one. It calls `onClose` after `onSelect`. */
+export function CustomerPickerSheet({
+  isAddressRequired,
+  onSelect,
+  onClose,
+}: CustomerPickerSheetProps): ReactNode {
+  const { t, joinParts } = useTranslation();
+  const customers = useRecords('customers');
+  const rows = useMemo(
+    () => sortByName(customers.filter((customer) => !customer.archived)),
+    [customers],
+  );
+  const [isCreating, setIsCreating] = useState(false);
+
+  function selectCustomer(customerId: string): void {
+    onSelect(customerId);
+    onClose();
+  }
+
+  return (
+    <SearchSheet
+      title={t('customers.pick')}
+      placeholder={t('customers.searchPlaceholder')}
+      emptyMessage={t('customers.pickEmpty')}
+      rows={rows}
+      getSearchText={getContactSearchText}
+      onClose={onClose}
+      renderRow={({ id, name, phone, email }) => (
+        <ListRow
+          leading={<Avatar name={name} />}
+          title={name}
+          subtitle={joinParts(phone, email)}
+          onPress={() => selectCustomer(id)}
+        />
+      )}
+      renderActions={(name) => (
+        <>
+          <ListRow
+            leading={<Tile icon="person-add-outline" tone="info" />}
+            title={name === '' ? t('customers.create') : t('customers.createNamed', { name })}
+            titleColor="link"
+            onPress={() => setIsCreating(true)}
+          />
+          {isCreating && (
+            <CustomerFormSheet
+              initialName={name}
+              isAddressRequired={isAddressRequired}
+              onSaved={selectCustomer}
+              onClose={() => setIsCreating(false)}
+            />
+          )}
+        </>
+      )}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { CustomerFormSheet } from './customer-form-sheet';
+export { CustomerPickerSheet } from './customer-picker-sheet';
