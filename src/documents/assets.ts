@@ -7,7 +7,8 @@ export interface DocumentFonts {
 }
 
 export interface DocumentAssets {
-  fonts: DocumentFonts;
+  /** Null uses the system fonts, for a thumbnail whose text is too small to read. */
+  fonts: DocumentFonts | null;
   /** A `data:image/...` URI, or null to print the seller's initials. */
   logoDataUri: string | null;
 }

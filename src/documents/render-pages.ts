@@ -100,7 +100,7 @@ export function renderDocument(
 <meta name="format-detection" content="telephone=no, date=no, address=no, email=no">
 <meta name="color-scheme" content="only light">
 <title>${escapeHtml(title)}</title>
-<style>${renderFontCss(assets.fonts)}${BASE_CSS}</style>
+<style>${assets.fonts ? renderFontCss(assets.fonts) : ''}${BASE_CSS}</style>
 </head>
 <body>${renderPages(model, template, assets.logoDataUri).join('')}</body>
 </html>`;

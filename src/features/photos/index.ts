@@ -1,0 +1,2 @@
+export { PhotoSourceSheet } from './photo-source-sheet';
+export { usePendingPhoto } from './use-pending-photo';
