@@ -23,6 +23,11 @@ export function formatEditableAmount(fils: number): string {
   return `${getSign(fils)}${dirhams}.${fraction}`;
 }
 
+/** Every way in which a search may spell an amount: "AED 1,234.50 1234.50". */
+export function getAmountSearchText(fils: number): string {
+  return `${formatMoney(fils)} ${formatEditableAmount(fils)}`;
+}
+
 /** Removes trailing zeros: "2.500" becomes "2.5". The result also suits a quantity field. */
 export function formatQuantity(quantity: string): string {
   return new Decimal(quantity).toFixed();

@@ -16,6 +16,8 @@ export type {
   QueuedCommand,
   RecordReference,
 } from './outbox/commands';
+export { findCommands, hasWaitingCommand } from './outbox/find-commands';
+export type { QueuedCommandOf } from './outbox/find-commands';
 export { SyncProvider } from './react/sync-provider';
 export { useImageUri, useReadImageDataUri, useSaveImage } from './react/use-media';
 export type { ImageResult } from './react/use-media';

@@ -3,3 +3,5 @@ export { DocumentPage } from './document-page';
 export { ShareButtons, SuccessActions } from './share-buttons';
 export type { PrintableDocument } from './use-document';
 export { type DocumentShare, useExportPdf } from './use-share-document';
+export { buildShareMessage } from './share-message';
+export { type InvoiceParties, useInvoiceParties } from './use-invoice-parties';

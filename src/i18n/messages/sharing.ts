@@ -10,6 +10,9 @@ export const sharing = defineMessages(
     viaOther: 'Share another way',
     preview: 'Preview of %{title}',
     openPreview: 'Open full-screen preview',
+    greeting: 'Hello,',
+    greetingWithName: 'Hello %{name},',
+    closing: 'Thank you,',
   },
   {
     whatsApp: 'واتساب',
@@ -20,5 +23,8 @@ export const sharing = defineMessages(
     viaOther: 'مشاركة بطريقة أخرى',
     preview: 'معاينة %{title}',
     openPreview: 'فتح المعاينة بملء الشاشة',
+    greeting: 'مرحبًا،',
+    greetingWithName: 'مرحبًا %{name}،',
+    closing: 'مع الشكر،',
   },
 );

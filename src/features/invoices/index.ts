@@ -1,0 +1,2 @@
+export { InvoiceRow } from './invoice-row';
+export { InvoicesScreen } from './invoices-screen';

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/data/list-row';
+import { Avatar } from '@/components/ui/tile';
+import { deriveInvoiceStatus } from '@/domain/invoice-status';
+import { SyncBadge } from '@/features/sync-status';
+import { useTranslation } from '@/i18n';
+import { hasWaitingCommand, type RecordView, useToday } from '@/sync';
+
+import { InvoiceStatusBadge } from './invoice-status-badge';
+
+/** The first match labels the row. */
+const WAITING_LABELS = [
+  { operation: 'invoice.issue', labelKey: 'invoices.queued.issue' },
+  { operation: 'invoice.void', labelKey: 'invoices.queued.void' },
+  { operation: 'creditNote.issue', labelKey: 'invoices.queued.creditNote' },
+  { operation: 'payment.record', labelKey: 'invoices.queued.payment' },
+  { operation: 'invoice.saveDraft', labelKey: 'common.invoiceStatus.draft' },
+] as const;
+
+/** An invoice in a list. A tap opens its detail screen. */
+export function InvoiceRow({ invoice }: { invoice: RecordView<'invoices'> }): ReactNode {
+  const { t, joinParts, formatDate } = useTranslation();
+  const status = deriveInvoiceStatus(invoice, useToday());
+  const { sync, number, customerName } = invoice;
+  const waiting = WAITING_LABELS.find(({ operation }) => hasWaitingCommand(invoice, operation));
+  const isIssuing = waiting?.operation === 'invoice.issue';
+  return (
+    <ListRow
+      leading={<Avatar name={customerName} />}
+      title={customerName ?? t('common.walkInCustomer')}
+      subtitle={joinParts(
+        number ?? t('invoices.noNumber'),
+        !isIssuing && formatDate(invoice.issueDate, 'dayMonth'),
+      )}
+      amountFils={invoice.totalFils}
+      amountColor={status === 'void' ? 'muted' : undefined}
+      badge={
+        sync && (waiting || sync.error) ? (
+          <SyncBadge sync={sync} pendingLabel={waiting && t(waiting.labelKey)} />
+        ) : (
+          <InvoiceStatusBadge status={status} />
+        )
+      }
+      onPress={() => router.push(`/invoices/${invoice.id}`)}
+    />
+  );
+}
