@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 
 import { useTranslation } from '@/i18n';
 
@@ -24,10 +24,12 @@ export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => vo
     else setBlockedAction(data.action);
   });
 
+  const allowLeaving = useCallback(() => {
+    isLeavingAllowedRef.current = true;
+  }, []);
+
   return {
-    allowLeaving: () => {
-      isLeavingAllowedRef.current = true;
-    },
+    allowLeaving,
     discardSheet: blockedAction && (
       <DiscardSheet
         onClose={() => setBlockedAction(null)}

@@ -1,0 +1,1 @@
+export { InvoiceEditorScreen } from './invoice-editor-screen';
