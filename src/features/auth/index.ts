@@ -1,1 +1,2 @@
 export { SignInScreen } from './sign-in-screen';
+export { SignOutSheet } from './sign-out-sheet';

@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { DirectionRoot } from '@/components/layout/direction-root';
 import { iconFontAssets } from '@/components/ui/icon';
 import { ToastHost } from '@/components/ui/toast';
+import { AppLockProvider } from '@/features/app-lock';
 import { LanguageProvider, useTranslation } from '@/i18n';
 import { SyncProvider } from '@/sync';
 import { fontAssets } from '@/theme/fonts';
@@ -40,8 +41,10 @@ function ThemedNavigator(): ReactNode {
       <LocaleProvider direction={isRtl ? 'rtl' : 'ltr'}>
         <DirectionRoot>
           <StatusBar style="auto" />
-          <SessionNavigator />
-          <ToastHost />
+          <AppLockProvider>
+            <SessionNavigator />
+            <ToastHost />
+          </AppLockProvider>
         </DirectionRoot>
       </LocaleProvider>
     </ThemeProvider>

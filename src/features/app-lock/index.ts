@@ -1,0 +1,2 @@
+export { AppLockProvider } from './app-lock-provider';
+export { AppLockRow } from './app-lock-row';
