@@ -6,7 +6,7 @@ function readFont(modulePath: string): string {
   return readFileSync(require.resolve(`@expo-google-fonts/${modulePath}.ttf`), 'base64');
 }
 
-const fonts = {
+export const fonts = {
   latinRegular: readFont('ibm-plex-sans/400Regular/IBMPlexSans_400Regular'),
   latinSemibold: readFont('ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold'),
   arabicRegular: readFont('ibm-plex-sans-arabic/400Regular/IBMPlexSansArabic_400Regular'),

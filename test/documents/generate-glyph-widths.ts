@@ -7,7 +7,7 @@ import { format, resolveConfig } from 'prettier';
 import { renderFontCss } from '@/documents/stylesheet';
 import { findChromiumPath } from '@test/chromium';
 
-import { createAssets } from './assets';
+import { fonts } from './assets';
 
 const OUTPUT_PATH = 'src/documents/layout/glyph-widths.json';
 const TATWEEL = '\u0640';
@@ -17,7 +17,7 @@ const RANGES = [[0x20, 0x17f], [0x400, 0x45f], ARABIC_RANGE, [0x2010, 0x2026]] a
 async function writeGlyphWidths(): Promise<void> {
   const browser = await chromium.launch({ executablePath: findChromiumPath() });
   const page = await browser.newPage();
-  await page.setContent(`<style>${renderFontCss(createAssets().fonts)}</style>`);
+  await page.setContent(`<style>${renderFontCss(fonts)}</style>`);
   await page.evaluate('Promise.all([...document.fonts].map((font) => font.load()))');
 
   // Each width is the maximum over both weights and the given joining contexts, in 1/100 em.
