@@ -19,6 +19,8 @@ export type {
 export { findCommands, hasWaitingCommand } from './outbox/find-commands';
 export type { QueuedCommandOf } from './outbox/find-commands';
 export { SyncProvider } from './react/sync-provider';
+export { useDocumentsWithInvoice, useInvoiceDocuments } from './react/use-invoice-documents';
+export type { WithInvoice } from './react/use-invoice-documents';
 export { useImageUri, useReadImageDataUri, useSaveImage } from './react/use-media';
 export type { ImageResult } from './react/use-media';
 export { useCommands, useOutbox } from './react/use-outbox';

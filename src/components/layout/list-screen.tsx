@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,7 +36,9 @@ export function ListScreen<Row>({
   return (
     <View className="flex-1 bg-background">
       <Header title={title} subtitle={subtitle} variant={variant} actions={actions} />
-      {Boolean(toolbar) && !isUnused && <View className="gap-2.5 px-4 pb-2">{toolbar}</View>}
+      {Boolean(toolbar) && !isUnused && (
+        <View className={clsx('gap-2.5 px-4 pb-2', variant === 'editor' && 'pt-4')}>{toolbar}</View>
+      )}
       <GroupedList {...listProps} bottomPadding={bottomInset + FLOATING_BUTTON_CLEARANCE} />
       {createAction && !isUnused && (
         <View

@@ -1,2 +1,3 @@
 export { InvoiceRow } from './invoice-row';
+export { InvoiceScreen } from './invoice-screen';
 export { InvoicesScreen } from './invoices-screen';

@@ -4,5 +4,4 @@ export { SyncBadge } from './sync-badge';
 export { SyncBanner } from './sync-banner';
 export { SyncScreen } from './sync-screen';
 export { useEditedRecord } from './use-edited-record';
-export { InvoiceLoader } from './invoice-loader';
 export { QueuedNotice } from './queued-notice';

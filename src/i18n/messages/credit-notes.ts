@@ -5,7 +5,6 @@ export const creditNotes = defineMessages(
     title: 'Credit notes',
     creditNote: 'Credit note',
     issue: 'Issue credit note',
-    searchPlaceholder: 'Number, customer or amount',
     empty: {
       title: 'No credit notes',
       message: 'To cancel or reduce an invoice, open it and choose “Issue credit note”.',
@@ -20,6 +19,7 @@ export const creditNotes = defineMessages(
     line: {
       creditBy: 'Credit by',
       quantity: 'Quantity',
+      outOf: 'of %{quantity}',
       amountIncludingVat: 'Amount including VAT',
       amountExcludingVat: 'Amount excluding VAT',
       remaining: '%{amount} left to credit',
@@ -35,8 +35,8 @@ export const creditNotes = defineMessages(
       vat_treatment_changed: 'VAT treatment changed',
       vat_charged_in_error: 'VAT charged in error',
     },
-    subtotal: 'Before VAT',
-    vat: 'VAT',
+    netAndVat: '%{net} plus %{vat} VAT',
+    vat: 'VAT credited',
     total: 'Total credited',
     balanceAfter: 'Still owed after this',
     refund: 'Refund',
@@ -45,12 +45,14 @@ export const creditNotes = defineMessages(
     confirmTitle: 'Issue a credit note for %{amount}?',
     confirmMessage:
       'It reduces %{number} and gets its own number. It cannot be changed or deleted.',
-    unavailable: {
+    nothingLeft: {
       title: 'Nothing to credit',
       message:
         'This invoice is void, is not issued yet, or already has a credit note for all of it.',
-      queuedTitle: 'A credit note is waiting',
-      queuedMessage: 'You can issue another for this invoice once that one has its number.',
+    },
+    anotherQueued: {
+      title: 'A credit note is waiting',
+      message: 'You can issue another for this invoice once that one has its number.',
     },
     queued: 'Credit note will issue when online',
     queuedMessage: '%{creditNote}. The invoice stays as it is until then.',
@@ -61,7 +63,6 @@ export const creditNotes = defineMessages(
       sendOnWhatsApp: 'Send credit note on WhatsApp',
     },
     creditedOn: 'Credited on %{date}',
-    refunded: 'Refunded',
     valueBefore: 'Invoice value before',
     valueAfter: 'Invoice value after',
     share: {
@@ -75,7 +76,6 @@ export const creditNotes = defineMessages(
     title: 'الإشعارات الدائنة',
     creditNote: 'إشعار دائن',
     issue: 'إصدار إشعار دائن',
-    searchPlaceholder: 'الرقم أو العميل أو المبلغ',
     empty: {
       title: 'لا توجد إشعارات دائنة',
       message: 'لإلغاء فاتورة أو تخفيض قيمتها، افتحها واختر «إصدار إشعار دائن».',
@@ -90,6 +90,7 @@ export const creditNotes = defineMessages(
     line: {
       creditBy: 'الخصم حسب',
       quantity: 'الكمية',
+      outOf: 'من %{quantity}',
       amountIncludingVat: 'المبلغ شاملًا الضريبة',
       amountExcludingVat: 'المبلغ قبل الضريبة',
       remaining: 'المتبقي من البند %{amount}',
@@ -105,8 +106,8 @@ export const creditNotes = defineMessages(
       vat_treatment_changed: 'تغيّر المعاملة الضريبية',
       vat_charged_in_error: 'احتساب الضريبة بالخطأ',
     },
-    subtotal: 'قبل الضريبة',
-    vat: 'الضريبة',
+    netAndVat: '%{net} وضريبة %{vat}',
+    vat: 'الضريبة المخصومة',
     total: 'إجمالي الإشعار',
     balanceAfter: 'المتبقي بعد الإشعار',
     refund: 'المبلغ المردود',
@@ -114,11 +115,13 @@ export const creditNotes = defineMessages(
     refundNotice: 'سبق أن دفع العميل %{amount} من هذه القيمة، فيُسجَّل مبلغًا مردودًا له.',
     confirmTitle: 'هل تريد إصدار إشعار دائن بقيمة %{amount}؟',
     confirmMessage: 'يخفّض الإشعار قيمة %{number} ويأخذ رقمًا خاصًا به، ولا يمكن تعديله أو حذفه.',
-    unavailable: {
+    nothingLeft: {
       title: 'لا يوجد ما يُخصم',
       message: 'هذه الفاتورة ملغاة، أو لم تصدر بعد، أو صدر إشعار دائن بكامل قيمتها.',
-      queuedTitle: 'هناك إشعار دائن بالانتظار',
-      queuedMessage: 'يمكنك إصدار إشعار آخر لهذه الفاتورة بعد أن يأخذ الأول رقمه.',
+    },
+    anotherQueued: {
+      title: 'هناك إشعار دائن بالانتظار',
+      message: 'يمكنك إصدار إشعار آخر لهذه الفاتورة بعد أن يأخذ الأول رقمه.',
     },
     queued: 'سيصدر الإشعار الدائن عند الاتصال',
     queuedMessage: '%{creditNote}. تبقى الفاتورة كما هي حتى ذلك الحين.',
@@ -129,7 +132,6 @@ export const creditNotes = defineMessages(
       sendOnWhatsApp: 'إرسال الإشعار عبر واتساب',
     },
     creditedOn: 'صدر في %{date}',
-    refunded: 'رُدّ المبلغ',
     valueBefore: 'قيمة الفاتورة قبله',
     valueAfter: 'قيمة الفاتورة بعده',
     share: {

@@ -59,9 +59,10 @@ export const invoices = defineMessages(
       title: 'Void %{number}?',
       message: 'It keeps its number and drops out of your reports. This cannot be undone.',
       anyway: 'Void anyway',
+      keep: 'Keep invoice',
       done: '%{number} is now void',
       refusedTitle: 'This invoice cannot be voided',
-      recommendedTitle: 'A credit note is the right way',
+      recommendedTitle: 'We recommend a credit note instead',
       hasPayments:
         'It has a payment. Issue a credit note to cancel it and refund the customer, or reverse the payment if the money never arrived.',
       hasCreditNotes: 'It has a credit note. Use another one to cancel what is left.',
@@ -152,9 +153,10 @@ export const invoices = defineMessages(
       title: 'هل تريد إلغاء %{number}؟',
       message: 'تحتفظ برقمها وتخرج من تقاريرك. لا يمكن التراجع عن ذلك.',
       anyway: 'إلغاؤها رغم ذلك',
+      keep: 'الإبقاء على الفاتورة',
       done: 'أُلغيت الفاتورة %{number}',
       refusedTitle: 'لا يمكن إلغاء هذه الفاتورة',
-      recommendedTitle: 'الإشعار الدائن هو الإجراء الصحيح',
+      recommendedTitle: 'ننصح بإصدار إشعار دائن بدلًا من ذلك',
       hasPayments:
         'عليها دفعة مسجلة. أصدر إشعارًا دائنًا لإلغائها وردّ المبلغ للعميل، أو اعكس الدفعة إن لم يصلك المبلغ.',
       hasCreditNotes: 'عليها إشعار دائن. أصدر إشعارًا آخر لإلغاء ما تبقى منها.',

@@ -26,7 +26,6 @@ export const payments = defineMessages(
     },
     receipts: {
       title: 'Receipts',
-      searchPlaceholder: 'Number, customer, amount or reference',
       emptyTitle: 'No receipts yet',
       emptyMessage: 'Every payment you record gets a numbered receipt, ready to send.',
     },
@@ -90,7 +89,6 @@ export const payments = defineMessages(
     },
     receipts: {
       title: 'سندات القبض',
-      searchPlaceholder: 'الرقم أو العميل أو المبلغ أو المرجع',
       emptyTitle: 'لا توجد سندات قبض بعد',
       emptyMessage: 'يصدر لكل دفعة تسجّلها سند قبض مرقّم وجاهز للإرسال.',
     },

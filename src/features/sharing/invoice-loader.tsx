@@ -8,18 +8,21 @@ import { Screen } from '@/components/layout/screen';
 import { useTranslation } from '@/i18n';
 import { type InvoiceView, useInvoice } from '@/sync';
 
+import { type InvoiceParties, useInvoiceParties } from './use-invoice-parties';
+
 interface InvoiceLoaderProps {
   invoiceId: string | undefined;
   /** The header's title until the invoice has loaded. */
   title: string;
-  children(invoice: InvoiceView): ReactNode;
+  children(invoice: InvoiceView, parties: InvoiceParties): ReactNode;
 }
 
 /** The loading, error and not-found states of a screen that needs an invoice's full content. */
 export function InvoiceLoader({ invoiceId, title, children }: InvoiceLoaderProps): ReactNode {
   const { t } = useTranslation();
   const { invoice, isLoading, error, refetch } = useInvoice(invoiceId);
-  if (invoice) return <Fragment key={invoice.id}>{children(invoice)}</Fragment>;
+  const parties = useInvoiceParties(invoice ?? { customerId: null });
+  if (invoice && parties) return <Fragment key={invoice.id}>{children(invoice, parties)}</Fragment>;
   if (!isLoading && !error) return <NotFoundScreen />;
   return (
     <Screen title={title}>

@@ -1,0 +1,1 @@
+export { CreditNoteScreen as default } from '@/features/credit-notes';

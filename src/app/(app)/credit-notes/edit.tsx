@@ -1,0 +1,1 @@
+export { CreditNoteEditorScreen as default } from '@/features/credit-notes';
