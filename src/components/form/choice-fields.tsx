@@ -17,12 +17,18 @@ interface ChoiceFieldProps extends FieldProps {
   options: readonly Option<unknown>[];
 }
 
+interface SelectFieldProps extends ChoiceFieldProps {
+  /** Shown instead of the field's value, such as a default that follows another field. */
+  value?: unknown;
+}
+
 /** For many options: opens a sheet. */
-export function SelectField({ options, ...fieldProps }: ChoiceFieldProps): ReactNode {
+export function SelectField({ options, value, ...fieldProps }: SelectFieldProps): ReactNode {
   const field = useFieldContext<unknown>();
+  const selectedValue = value ?? field.state.value;
   const error = useFieldError();
   const [isOpen, setIsOpen] = useState(false);
-  const selectedOption = options.find((option) => option.value === field.state.value);
+  const selectedOption = options.find((option) => option.value === selectedValue);
   return (
     <Field {...fieldProps}>
       <PickerButton
@@ -35,7 +41,7 @@ export function SelectField({ options, ...fieldProps }: ChoiceFieldProps): React
         <OptionSheet
           title={fieldProps.label}
           options={options}
-          value={field.state.value}
+          value={selectedValue}
           onSelect={field.handleChange}
           onClose={() => setIsOpen(false)}
         />

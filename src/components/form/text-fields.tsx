@@ -11,7 +11,7 @@ import { Field, type FieldProps } from './field';
 import { useFieldContext, useFieldError } from './form-context';
 
 type TextFieldProps = FieldProps &
-  Omit<InputProps, 'aria-label' | 'value' | 'onChangeText'> & { label: string };
+  Omit<InputProps, 'aria-label' | 'onChangeText'> & { label: string };
 
 /** The return key moves to the next field, unless `onSubmitEditing` makes this the last one. */
 export function TextField({

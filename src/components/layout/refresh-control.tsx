@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
+import type { ColorName } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
 /** Returns a scroll view's `refreshControl`, which spins until `onRefresh` settles. */
 export function useRefreshControl(
   onRefresh: (() => Promise<unknown>) | undefined,
+  tintColor: ColorName = 'muted',
 ): ReactElement<RefreshControlProps> | undefined {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -13,7 +15,7 @@ export function useRefreshControl(
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      tintColor={colors.muted}
+      tintColor={colors[tintColor]}
       colors={[colors.primary]}
       progressBackgroundColor={colors.card}
       onRefresh={() => {
