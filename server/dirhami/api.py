@@ -15,6 +15,8 @@ from dirhami.invoices.router import router as invoices_router
 from dirhami.items.router import router as items_router
 from dirhami.media.router import router as media_router
 from dirhami.payments.router import router as payments_router
+from dirhami.plans.router import router as plans_router
+from dirhami.reports.router import router as reports_router
 from dirhami.suppliers.router import router as suppliers_router
 from dirhami.web.lifespan import run_lifespan
 
@@ -22,6 +24,7 @@ ROUTERS = [
     health_router,
     auth_router,
     accounts_router,
+    plans_router,
     businesses_router,
     customers_router,
     items_router,
@@ -32,6 +35,7 @@ ROUTERS = [
     expenses_router,
     media_router,
     changes_router,
+    reports_router,
 ]
 
 

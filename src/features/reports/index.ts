@@ -1,0 +1,1 @@
+export { ReportDocumentRow } from './report-document-row';
