@@ -70,7 +70,7 @@ export function CreditNoteEditor(props: CreditNoteEditorProps): ReactNode {
   const form = useSchemaForm({
     defaultValues: values,
     schema: createCreditNoteSchema(t, openLines, balanceFils),
-    onSubmit: setFieldsToConfirm,
+    onSubmit: (fields: CreditNoteFields) => setFieldsToConfirm(fields),
   });
   const hasUnsavedChanges = useStore(form.store, (state) => !state.isDefaultValue);
   const { discardSheet, allowLeaving } = useDiscardGuard(hasUnsavedChanges);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/data/list-row';
-import { Avatar } from '@/components/ui/tile';
+import { Avatar, Tile } from '@/components/ui/tile';
 import { deriveInvoiceStatus } from '@/domain/invoice-status';
 import { SyncBadge } from '@/features/sync-status';
 import { useTranslation } from '@/i18n';
@@ -19,20 +19,29 @@ const WAITING_LABELS = [
   { operation: 'invoice.saveDraft', labelKey: 'common.invoiceStatus.draft' },
 ] as const;
 
+interface InvoiceRowProps {
+  invoice: RecordView<'invoices'>;
+  /** Titles the row with the invoice number, for the list of one customer. */
+  isCustomerHidden?: boolean;
+}
+
 /** An invoice in a list. A tap opens its detail screen. */
-export function InvoiceRow({ invoice }: { invoice: RecordView<'invoices'> }): ReactNode {
+export function InvoiceRow({ invoice, isCustomerHidden = false }: InvoiceRowProps): ReactNode {
   const { t, joinParts, formatDate } = useTranslation();
   const status = deriveInvoiceStatus(invoice, useToday());
   const { sync, number, customerName } = invoice;
   const waiting = WAITING_LABELS.find(({ operation }) => hasWaitingCommand(invoice, operation));
   const isIssuing = waiting?.operation === 'invoice.issue';
+  const numberText = number ?? t('invoices.noNumber');
   return (
     <ListRow
-      leading={<Avatar name={customerName} />}
-      title={customerName ?? t('common.walkInCustomer')}
+      leading={
+        isCustomerHidden ? <Tile icon="document-text-outline" /> : <Avatar name={customerName} />
+      }
+      title={isCustomerHidden ? numberText : (customerName ?? t('common.walkInCustomer'))}
       subtitle={joinParts(
-        number ?? t('invoices.noNumber'),
-        !isIssuing && formatDate(invoice.issueDate, 'dayMonth'),
+        !isCustomerHidden && numberText,
+        !isIssuing && formatDate(invoice.issueDate, isCustomerHidden ? 'full' : 'dayMonth'),
       )}
       amountFils={invoice.totalFils}
       amountColor={status === 'void' ? 'muted' : undefined}
