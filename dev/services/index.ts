@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createPhoneServices } from '@/services/phone';
 import type { Services } from '@/services/types';
 
+import { createFakeBillingService } from './billing';
 import { createBrowserServices } from './browser';
 
 /** End-to-end tests set this localStorage key to reach a server on a free port. */
@@ -15,7 +16,10 @@ export function createDevServices(): Services {
     return createBrowserServices(apiUrl);
   }
   const bundleUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
-  return createPhoneServices(getApiUrl(bundleUrl.hostname));
+  return {
+    ...createPhoneServices(getApiUrl(bundleUrl.hostname)),
+    createBillingService: createFakeBillingService,
+  };
 }
 
 /** Returns EXPO_PUBLIC_API_URL, or the dev server's port on the host that served the bundle. */

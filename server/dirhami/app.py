@@ -6,6 +6,7 @@ from dirhami.context import create_context
 from dirhami.services import Services
 from dirhami.settings import Settings
 from dirhami.web.body_limit import BodyLimitMiddleware
+from dirhami.web.cache_control import NoStoreMiddleware
 from dirhami.web.error_handlers import add_error_handlers
 from dirhami.web.request_log import RequestLogMiddleware
 
@@ -18,4 +19,5 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=4)
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     return app

@@ -10,17 +10,22 @@ import typer
 from pydantic import ValidationError
 from pydantic_settings import BaseSettings
 
+from dirhami.accounts.service import get_user_by_email
 from dirhami.app import create_app
 from dirhami.changes import epoch
 from dirhami.context import AppContext, create_context
 from dirhami.database import key_rotation
 from dirhami.database.migrate import migrate_database
+from dirhami.errors import NotFoundError
 from dirhami.logs import configure_logging
 from dirhami.mail import SmtpMailSender
 from dirhami.media.store import DirectoryMediaStore
+from dirhami.plans import service as plans
+from dirhami.plans.enums import PlanId, PlanStatus
 from dirhami.services import RandomCodeGenerator, Services, SystemClock
 from dirhami.settings import DatabaseSettings, Settings, SmtpSettings
 from dirhami.web.server import create_server
+from dirhami.writes.writer import Writer
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 ResultT = TypeVar("ResultT")
@@ -78,6 +83,22 @@ def migrate() -> None:
     """Create or upgrade the tables."""
     asyncio.run(migrate_database(load_settings(DatabaseSettings).database_url))
     typer.echo("The database schema is current.")
+
+
+@app.command()
+def set_plan(email: str, plan: PlanId, status: PlanStatus = PlanStatus.ACTIVE) -> None:
+    """Set an account's plan and close its pending request. Its devices update at once."""
+
+    async def apply_plan(context: AppContext) -> None:
+        user = await get_user_by_email(context, email)
+        await Writer(context, user.id).run(plans.set_plan, plan, status)
+
+    try:
+        run_with_context(apply_plan)
+    except NotFoundError as error:
+        typer.echo(error, err=True)
+        raise typer.Exit(1) from None
+    typer.echo(f"{email} is now on the {plan} plan ({status}).")
 
 
 @app.command()

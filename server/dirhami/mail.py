@@ -8,7 +8,12 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
 
+import structlog
+
+from dirhami.errors import ErrorCode, UnavailableError
 from dirhami.settings import SmtpSettings
+
+logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -21,6 +26,15 @@ class Mail:
 class MailSender(Protocol):
     async def send(self, mail: Mail) -> None:
         """Raise OSError if mail was not accepted for delivery."""
+
+
+async def send_mail(sender: MailSender, mail: Mail) -> None:
+    """Raise UnavailableError if mail was not accepted for delivery."""
+    try:
+        await sender.send(mail)
+    except OSError as error:
+        logger.error("mail_failed", error_type=type(error).__name__)
+        raise UnavailableError(ErrorCode.MAIL_UNAVAILABLE, "email could not be sent") from error
 
 
 class SmtpMailSender:

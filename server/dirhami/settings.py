@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, EmailStr, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from dirhami.encryption import parse_keyring
@@ -47,6 +47,8 @@ class Settings(DatabaseSettings):
     lookup_secret: Annotated[SecretStr, AfterValidator(check_secret)]
     # Comma-separated id:base64 pairs. The first key encrypts; every key decrypts.
     encryption_keys: Annotated[SecretStr, AfterValidator(check_encryption_keys)]
+    # Receives the users' plan requests.
+    operator_email: EmailStr
     hourly_code_limit_per_email: int = Field(default=6, ge=1)
     hourly_code_limit_per_client: int = Field(default=60, ge=1)
     hourly_verification_limit_per_client: int = Field(default=120, ge=1)

@@ -14,6 +14,7 @@ def build_environment(database_url, media_directory):
         "SESSION_SECRET": derive_secret("sessions"),
         "LOOKUP_SECRET": derive_secret("lookup"),
         "ENCRYPTION_KEYS": f"1:{derive_secret('encryption')}",
+        "OPERATOR_EMAIL": "operator@example.com",
         "SMTP_HOST": "127.0.0.1",
         "SMTP_SENDER": "Dirhami <no-reply@example.com>",
     }

@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
 
+import type { ApiClient } from '@/api';
+import type { BillingPeriod, Entitlement, Plan, PlanId } from '@/api/schema';
+
 /** String values by key. Implemented by both the keychain and the bulk record storage. */
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -113,6 +116,19 @@ export interface Biometrics {
   setAppSwitcherProtection(isEnabled: boolean): Promise<void>;
 }
 
+/** `requested`: the operator will grant the plan later. `cancelled`: the user left the checkout. */
+export type PurchaseOutcome = 'granted' | 'requested' | 'cancelled';
+
+/** The server holds the entitlement and enforces it. Each method rejects when it fails. */
+export interface BillingService {
+  /** In ascending order of price. */
+  getPlans(): Promise<Plan[]>;
+  purchase(planId: PlanId, period: BillingPeriod): Promise<PurchaseOutcome>;
+  /** Looks for a plan that the account already owns. */
+  restore(): Promise<Entitlement>;
+  currentEntitlement(): Promise<Entitlement>;
+}
+
 /** Dates are `YYYY-MM-DD`. The picker is mounted while it is open. */
 export interface DatePickerProps {
   value: string;
@@ -145,6 +161,8 @@ export interface Services {
   sharing: Sharing;
   photos: PhotoPicker;
   biometrics: Biometrics;
+  /** `api` carries the signed-in user's session. */
+  createBillingService(api: ApiClient): BillingService;
   DatePicker: ComponentType<DatePickerProps>;
   DocumentPreview: ComponentType<DocumentPreviewProps>;
 }

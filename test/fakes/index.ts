@@ -1,3 +1,4 @@
+export * from './billing';
 export * from './biometrics';
 export * from './components';
 export * from './connectivity';

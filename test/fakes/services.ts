@@ -1,5 +1,6 @@
 import type { Services } from '@/services/types';
 
+import { createFakeBillingService } from './billing';
 import { createFakeBiometrics } from './biometrics';
 import { FakeDatePicker, FakeDocumentPreview } from './components';
 import { createFakeConnectivity } from './connectivity';
@@ -24,6 +25,7 @@ export function createFakeServices(apiUrl = 'http://127.0.0.1') {
     sharing: createFakeSharing(),
     photos: createFakePhotoPicker(),
     biometrics: createFakeBiometrics(),
+    createBillingService: createFakeBillingService,
     DatePicker: FakeDatePicker,
     DocumentPreview: FakeDocumentPreview,
   } satisfies Services;

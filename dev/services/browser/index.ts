@@ -1,6 +1,7 @@
 import { phoneCryptography } from '@/services/phone/cryptography';
 import type { Services } from '@/services/types';
 
+import { createFakeBillingService } from '../billing';
 import { browserBiometrics } from './biometrics';
 import { browserConnectivity } from './connectivity';
 import { BrowserDatePicker } from './date-picker';
@@ -24,6 +25,7 @@ export function createBrowserServices(apiUrl: string): Services {
     sharing: createBrowserSharing(),
     photos: browserPhotoPicker,
     biometrics: browserBiometrics,
+    createBillingService: createFakeBillingService,
     DatePicker: BrowserDatePicker,
     DocumentPreview: BrowserDocumentPreview,
   };

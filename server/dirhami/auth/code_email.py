@@ -1,9 +1,6 @@
-import structlog
-
 from dirhami.auth.codes import CODE_LIFETIME_MINUTES
 from dirhami.auth.schemas import Language
-from dirhami.errors import ErrorCode, UnavailableError
-from dirhami.mail import Mail, MailSender
+from dirhami.mail import Mail, MailSender, send_mail
 
 SUBJECTS: dict[Language, str] = {
     "en": "Your Dirhami sign-in code",
@@ -22,13 +19,7 @@ TEXTS: dict[Language, str] = {
     ),
 }
 
-logger = structlog.get_logger()
-
 
 async def send_code_email(sender: MailSender, email: str, code: str, language: Language) -> None:
     text = TEXTS[language].format(code=code, minutes=CODE_LIFETIME_MINUTES)
-    try:
-        await sender.send(Mail(to=email, subject=SUBJECTS[language], text=text))
-    except OSError as error:
-        logger.error("mail_failed", error_type=type(error).__name__)
-        raise UnavailableError(ErrorCode.MAIL_UNAVAILABLE, "email could not be sent") from error
+    await send_mail(sender, Mail(to=email, subject=SUBJECTS[language], text=text))

@@ -1,4 +1,4 @@
-"""Fixed-window limits on sign-in requests, kept in the database so that processes share them."""
+"""Fixed-window limits on requests, kept in the database so that processes share them."""
 
 from datetime import timedelta
 

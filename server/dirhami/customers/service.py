@@ -6,12 +6,14 @@ from dirhami.customers.models import CustomerRow
 from dirhami.customers.schemas import CustomerInput
 from dirhami.errors import ConflictError, ErrorCode
 from dirhami.invoices.models import InvoiceRow
+from dirhami.plans.limits import check_customer_limit
 from dirhami.writes.write import Write
 
 
 async def save_customer(write: Write, customer_id: UUID, body: CustomerInput) -> None:
     customer = await write.find(CustomerRow, customer_id)
     if customer is None:
+        await check_customer_limit(write)
         customer = CustomerRow(id=customer_id, created_at=write.now)
     customer.assign_fields(body)
     write.save(customer)

@@ -8,6 +8,7 @@ from dirhami.domain.line_totals import STANDARD_VAT_RATE, split_amount
 from dirhami.errors import ConflictError, ErrorCode, InvalidInputError
 from dirhami.expenses.models import ExpenseRow
 from dirhami.expenses.schemas import ExpenseInput
+from dirhami.plans.limits import count_created_expense
 from dirhami.suppliers.models import SupplierRow
 from dirhami.writes.write import Write
 
@@ -15,6 +16,7 @@ from dirhami.writes.write import Write
 async def save_expense(write: Write, expense_id: UUID, body: ExpenseInput) -> None:
     expense = await write.find(ExpenseRow, expense_id)
     if expense is None:
+        await count_created_expense(write)
         expense = ExpenseRow(id=expense_id, created_at=write.now)
     previous_figures = get_vat_return_figures(expense)
     await set_supplier(write, expense, body.supplier_id)

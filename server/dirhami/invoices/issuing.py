@@ -13,6 +13,7 @@ from dirhami.invoices.models import InvoiceRow
 from dirhami.invoices.schemas import CustomerSnapshot, IssueInput, SellerSnapshot
 from dirhami.invoices.service import save_with_balance
 from dirhami.payments.service import add_payment
+from dirhami.plans.limits import count_issued_invoice
 from dirhami.writes.write import Write
 
 
@@ -24,6 +25,7 @@ async def issue_invoice(write: Write, invoice_id: UUID, body: IssueInput) -> Non
     check_lines(invoice)
     invoice.check_total(body.expected_total_fils)
     check_format(invoice, customer)
+    await count_issued_invoice(write)
 
     invoice.number = allocate_invoice_number(write, business)
     invoice.issued_at = write.now

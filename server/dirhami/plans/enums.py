@@ -16,3 +16,8 @@ class PlanStatus(StrEnum):
 class BillingPeriod(StrEnum):
     MONTHLY = "monthly"
     ANNUAL = "annual"
+
+
+class PlanFeature(StrEnum):
+    REPORT_EXPORT = "reportExport"
+    CSV_EXPORT = "csvExport"

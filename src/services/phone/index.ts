@@ -1,3 +1,4 @@
+import { createOperatorBillingService } from '../billing';
 import type { Services } from '../types';
 import { phoneBiometrics } from './biometrics';
 import { phoneConnectivity } from './connectivity';
@@ -23,6 +24,7 @@ export function createPhoneServices(apiUrl: string): Services {
     sharing: systemSharing,
     photos: phonePhotoPicker,
     biometrics: phoneBiometrics,
+    createBillingService: createOperatorBillingService,
     DatePicker: PhoneDatePicker,
     DocumentPreview: PhoneDocumentPreview,
   };

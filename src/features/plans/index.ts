@@ -1,0 +1,1 @@
+export { usePlanFeature } from './use-entitlement';
