@@ -1,4 +1,5 @@
 import { translators } from '@/i18n/translator';
+import { buildCustomer } from '@test/sync/factories';
 
 import { createContactSchema, getContactFormValues, getContactSearchText } from './contact-schema';
 
@@ -25,7 +26,7 @@ describe('createContactSchema', () => {
 
 describe('getContactSearchText', () => {
   it('contains the phone number without separators', () => {
-    const contact = { name: 'Marina Bakery', phone: '050 123 4567', email: null, trn: null };
+    const contact = buildCustomer({ phone: '050 123 4567' });
 
     expect(getContactSearchText(contact)).toContain('0501234567');
   });

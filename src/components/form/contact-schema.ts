@@ -20,6 +20,8 @@ export interface Contact {
   trn: string | null;
 }
 
+type ContactRecord = Omit<Contact, 'address'> & { id: string };
+
 export type ContactFormValues = Record<keyof Contact, string>;
 
 export function getContactFormValues(contact: Partial<Contact> | null): ContactFormValues {
@@ -47,7 +49,7 @@ export function createContactSchema(
 }
 
 /** Includes the phone number without separators, so that "0501234567" finds "050 123 4567". */
-export function getContactSearchText(contact: Omit<Contact, 'address'>): string {
+export function getContactSearchText(contact: ContactRecord): string {
   const { name, phone, email, trn } = contact;
   return [name, phone, phone?.replace(/\D/g, ''), email, trn].join(' ');
 }

@@ -1,9 +1,10 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
+import { ContactRow } from '@/components/data/contact-row';
 import { ListRow } from '@/components/data/list-row';
 import { getContactSearchText } from '@/components/form/contact-schema';
 import { SearchSheet } from '@/components/layout/search-sheet';
-import { Avatar, Tile } from '@/components/ui/tile';
+import { Tile } from '@/components/ui/tile';
 import { sortByName } from '@/domain/sorting';
 import { useTranslation } from '@/i18n';
 import { useRecords } from '@/sync';
@@ -23,7 +24,7 @@ export function CustomerPickerSheet({
   onSelect,
   onClose,
 }: CustomerPickerSheetProps): ReactNode {
-  const { t, joinParts } = useTranslation();
+  const { t } = useTranslation();
   const customers = useRecords('customers');
   const rows = useMemo(
     () => sortByName(customers.filter((customer) => !customer.archived)),
@@ -44,13 +45,8 @@ export function CustomerPickerSheet({
       rows={rows}
       getSearchText={getContactSearchText}
       onClose={onClose}
-      renderRow={({ id, name, phone, email }) => (
-        <ListRow
-          leading={<Avatar name={name} />}
-          title={name}
-          subtitle={joinParts(phone, email)}
-          onPress={() => selectCustomer(id)}
-        />
+      renderRow={(customer) => (
+        <ContactRow contact={customer} onPress={() => selectCustomer(customer.id)} />
       )}
       renderActions={(name) => (
         <>

@@ -1,3 +1,45 @@
 import { defineMessages } from '../define-messages';
 
-export const home = defineMessages({}, {});
+export const home = defineMessages(
+  {
+    trn: 'TRN %{trn}',
+    settings: 'Settings',
+    outstanding: 'Outstanding',
+    overdue: { one: '1 overdue · %{amount}', other: '%{count} overdue · %{amount}' },
+    nothingOverdue: 'Nothing overdue',
+    newInvoice: 'New invoice',
+    recordPayment: 'Record payment',
+    addExpense: 'Add expense',
+    whoOwesYou: 'Who owes you',
+    nobodyOwes: { title: 'Nobody owes you', message: 'Unpaid invoices will show up here.' },
+    empty: {
+      title: 'Create your first invoice.',
+      message:
+        'It takes less than a minute. Send it by WhatsApp or email, and see here who owes you.',
+      action: 'Create invoice',
+    },
+  },
+  {
+    trn: 'رقم التسجيل الضريبي %{trn}',
+    settings: 'الإعدادات',
+    outstanding: 'المبالغ المستحقة',
+    overdue: {
+      one: 'فاتورة متأخرة · %{amount}',
+      two: 'فاتورتان متأخرتان · %{amount}',
+      few: '%{count} فواتير متأخرة · %{amount}',
+      many: '%{count} فاتورة متأخرة · %{amount}',
+      other: '%{count} فاتورة متأخرة · %{amount}',
+    },
+    nothingOverdue: 'لا توجد متأخرات',
+    newInvoice: 'فاتورة جديدة',
+    recordPayment: 'تسجيل دفعة',
+    addExpense: 'إضافة مصروف',
+    whoOwesYou: 'مستحقات العملاء',
+    nobodyOwes: { title: 'لا مستحقات على أحد', message: 'ستظهر الفواتير غير المسدَّدة هنا.' },
+    empty: {
+      title: 'أنشئ فاتورتك الأولى.',
+      message: 'تستغرق أقل من دقيقة. أرسلها عبر واتساب أو البريد، وتابع مستحقاتك من هنا.',
+      action: 'إنشاء فاتورة',
+    },
+  },
+);

@@ -1,0 +1,1 @@
+export { CustomerEditorScreen as default } from '@/features/customers';

@@ -1,0 +1,1 @@
+export { SupplierEditorScreen as default } from '@/features/suppliers';

@@ -1,0 +1,2 @@
+export { ExpenseEditorScreen } from './expense-editor-screen';
+export { ExpensesScreen } from './expenses-screen';
