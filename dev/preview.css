@@ -17,3 +17,8 @@ textarea {
 div:has(> input[role='switch']) {
   direction: ltr;
 }
+
+/* The browser's Switch ignores thumbColor while it is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: white !important;
+}

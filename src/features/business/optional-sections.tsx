@@ -84,7 +84,7 @@ function BankSection({ form }: SectionProps): ReactNode {
             isOptional
             isLeftToRight
             label={t('business.iban')}
-            placeholder="AE00 0000 0000 0000 0000 000"
+            hint={t('business.ibanHint')}
             autoCapitalize="characters"
             autoCorrect={false}
           />

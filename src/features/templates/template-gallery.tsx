@@ -42,7 +42,7 @@ export function TemplateGallery({ value, onSelect, profile }: TemplateGalleryPro
             <View
               aria-hidden
               className={clsx(
-                'aspect-[0.9] overflow-hidden rounded-control border-2 bg-card',
+                'aspect-square overflow-hidden rounded-control border-2 bg-card',
                 isSelected ? 'border-link' : 'border-border',
               )}
             >

@@ -23,7 +23,8 @@ export const fields = defineMessages(
     phone: 'الهاتف',
     address: 'العنوان',
     trn: 'رقم التسجيل الضريبي',
-    trnPlaceholder: '15 رقمًا',
+    // Isolated as right-to-left, because the field itself reads left to right.
+    trnPlaceholder: '\u206715 رقمًا\u2069',
     trnHint: 'يبدأ رقم التسجيل الضريبي عادةً بالرقم 1 وينتهي بـ 03. طابقه مع شهادة التسجيل.',
     date: 'التاريخ',
     amount: 'المبلغ',

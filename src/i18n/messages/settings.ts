@@ -36,7 +36,7 @@ export const settings = defineMessages(
       encryption: {
         title: 'Encrypted',
         message:
-          'Everything is encrypted on its way to the server. Dirhami encrypts names, contact details, TRNs, notes and photos there, and your records on this phone. Amounts and dates stay readable to the server, so it can add up your reports.',
+          'Everything is encrypted on its way to the server. Dirhami encrypts names, contact details, TRNs, notes and photos there, and your records on this phone, where photos rely on the phone’s own encryption. Amounts and dates stay readable to the server, so it can add up your reports.',
       },
       tracking: {
         title: 'No ads and no tracking',
@@ -90,7 +90,7 @@ export const settings = defineMessages(
       encryption: {
         title: 'بياناتك مشفّرة',
         message:
-          'يُشفَّر كل شيء في طريقه إلى الخادم. ويشفّر درهمي هناك الأسماء وبيانات التواصل وأرقام التسجيل الضريبي والملاحظات والصور، كما يشفّر سجلاتك على هذا الهاتف. تبقى المبالغ والتواريخ مقروءة للخادم ليحسب تقاريرك.',
+          'يُشفَّر كل شيء في طريقه إلى الخادم. ويشفّر درهمي هناك الأسماء وبيانات التواصل وأرقام التسجيل الضريبي والملاحظات والصور، كما يشفّر سجلاتك على هذا الهاتف، أما الصور عليه فيحميها تشفير الهاتف نفسه. تبقى المبالغ والتواريخ مقروءة للخادم ليحسب تقاريرك.',
       },
       tracking: {
         title: 'لا إعلانات ولا تتبّع',
