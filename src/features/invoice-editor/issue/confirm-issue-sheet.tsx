@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Sheet } from '@/components/layout/sheet';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Money } from '@/components/ui/money';
 import { Notice } from '@/components/ui/notice';
@@ -34,17 +35,24 @@ export function ConfirmIssueSheet({ onClose }: { onClose(): void }): ReactNode {
       onClose={() => phase === 'editing' && onClose()}
       footer={
         <>
-          <Text variant="secondary" color="muted" align="center">
-            {t('editor.confirm.message')}
-          </Text>
           <Button
             label={t('editor.confirm.action')}
             isDisabled={isReferenceTooLong}
             onPress={() => issueDraft().then(onClose)}
           />
+          {/* It covers the screen's Issue button, so that a double tap there cannot confirm. */}
+          <Button
+            variant="secondary"
+            label={t('common.discardChanges.keepEditing')}
+            isDisabled={phase === 'submitting'}
+            onPress={onClose}
+          />
         </>
       }
     >
+      <Text variant="secondary" color="muted" className="-mt-2">
+        {t('editor.confirm.message')}
+      </Text>
       <IssueSummary />
       <ForcedFormatNotice />
       <LateNotice />
@@ -55,7 +63,7 @@ export function ConfirmIssueSheet({ onClose }: { onClose(): void }): ReactNode {
 }
 
 function IssueSummary(): ReactNode {
-  const { t, joinParts } = useTranslation();
+  const { t } = useTranslation();
   const context = useDraftContext();
   const { vatRegistered } = context.business;
   const totals = useEditorValue(({ draft }) => getTotals(draft, vatRegistered));
@@ -67,12 +75,14 @@ function IssueSummary(): ReactNode {
       </Text>
       <Money fils={totals.totalFils} variant="title" />
       {vatRegistered && (
-        <Text variant="secondary" color="muted" align="center">
-          {joinParts(
-            t(`editor.confirm.${format}`),
-            t('editor.confirm.includingVat', { amount: formatMoney(totals.vatFils) }),
-          )}
-        </Text>
+        <>
+          <Text variant="secondary" color="muted" align="center">
+            {t('editor.confirm.includingVat', { amount: formatMoney(totals.vatFils) })}
+          </Text>
+          <View className="mt-1.5 flex-row">
+            <Badge tone="info" label={t(`editor.confirm.${format}`)} />
+          </View>
+        </>
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { navigateBack } from '@/components/layout/header';
 import { playSuccessHaptic } from '@/components/ui/haptics';
@@ -56,6 +56,9 @@ export function useIssueDraft(): () => Promise<void> {
   const { submit } = useOutbox();
   const { store, closeEditor } = useEditor();
   const context = useDraftContext();
+  // A saved draft is edited from its own screen, which must not appear twice in the history.
+  const { id: editedDraftId } = useLocalSearchParams<{ id?: string }>();
+  const showInvoice = editedDraftId ? router.dismissTo : router.replace;
 
   function handleOutcome(outcome: Outcome, invoiceId: string, paymentId?: string): void {
     if (outcome.status === 'rejected' && outcome.error.code !== 'LIMIT') {
@@ -65,10 +68,10 @@ export function useIssueDraft(): () => Promise<void> {
     closeEditor();
     if (outcome.status === 'confirmed') {
       playSuccessHaptic();
-      router.replace(`/invoices/${invoiceId}?issued=1${paymentId ? `&receipt=${paymentId}` : ''}`);
+      showInvoice(`/invoices/${invoiceId}?issued=1${paymentId ? `&receipt=${paymentId}` : ''}`);
       return;
     }
-    router.replace(`/invoices/${invoiceId}`);
+    showInvoice(`/invoices/${invoiceId}`);
     if (outcome.status === 'rejected') {
       // An issue is also held by a new customer that exceeded the plan's limit.
       const isCustomerLimit = context.customer?.sync?.error?.code === 'LIMIT';

@@ -31,8 +31,9 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactNode {
   const { store, business } = useEditor();
   const { quantity, unitPriceFils, discountFils, vatCategory } = line;
   const title = splitDescription(line.description).title || t('editor.lines.untitled');
-  const pricing = joinParts(
-    `${isRtl ? LEFT_TO_RIGHT_MARK : ''}${quantity} × ${formatAmount(unitPriceFils)}`,
+  const priceText = `${isRtl ? LEFT_TO_RIGHT_MARK : ''}${quantity} × ${formatAmount(unitPriceFils)}`;
+  const pricingText = joinParts(
+    priceText,
     discountFils > 0 && t('editor.lines.discount', { amount: formatAmount(discountFils) }),
     business.vatRegistered && t(`common.vatCategory.${vatCategory}`),
   );
@@ -52,7 +53,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactNode {
             )}
           </View>
           <Text variant="secondary" color="muted">
-            {pricing}
+            {isArranging ? priceText : pricingText}
           </Text>
         </Touchable>
         {isArranging && <ArrangeButtons {...props} name={title} />}

@@ -40,13 +40,18 @@ export function createItemLine(id: string, item: Item, mode: VatMode): DraftLine
   };
 }
 
-/** Raises the quantity of the item's line, or appends one. Returns null at the line limit. */
+/**
+ * Raises the quantity of the item's line, unless the user renamed that line, or else appends one.
+ * Returns null at the line limit.
+ */
 export function addItem(
   draft: Draft,
   item: Item,
   { lineId, vatRegistered }: { lineId: string; vatRegistered: boolean },
 ): Draft | null {
-  const existingLine = draft.lines.find((line) => line.itemId === item.id);
+  const existingLine = draft.lines.find(
+    (line) => line.itemId === item.id && splitDescription(line.description).title === item.name,
+  );
   if (existingLine) {
     return { ...draft, lines: saveLine(draft.lines, incrementQuantity(existingLine)) };
   }
