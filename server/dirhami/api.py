@@ -10,6 +10,7 @@ from dirhami.credit_notes.router import router as credit_notes_router
 from dirhami.customers.router import router as customers_router
 from dirhami.errors import ErrorBody
 from dirhami.expenses.router import router as expenses_router
+from dirhami.exports.router import router as exports_router
 from dirhami.health.router import router as health_router
 from dirhami.invoices.router import router as invoices_router
 from dirhami.items.router import router as items_router
@@ -18,6 +19,7 @@ from dirhami.payments.router import router as payments_router
 from dirhami.plans.router import router as plans_router
 from dirhami.reports.router import router as reports_router
 from dirhami.suppliers.router import router as suppliers_router
+from dirhami.vat_returns.router import router as vat_returns_router
 from dirhami.web.lifespan import run_lifespan
 
 ROUTERS = [
@@ -33,7 +35,9 @@ ROUTERS = [
     payments_router,
     credit_notes_router,
     expenses_router,
+    vat_returns_router,
     media_router,
+    exports_router,
     changes_router,
     reports_router,
 ]

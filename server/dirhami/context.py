@@ -8,6 +8,7 @@ from dirhami.changes.notifications import ChangeListener
 from dirhami.database.connection import Database
 from dirhami.domain.dates import get_dubai_date
 from dirhami.encryption import Keyring, parse_keyring
+from dirhami.exports.limiter import ExportLimiter
 from dirhami.services import Services
 from dirhami.settings import Settings
 
@@ -19,6 +20,7 @@ class AppContext:
     keyring: Keyring
     database: Database
     change_listener: ChangeListener
+    export_limiter: ExportLimiter
 
     def get_now(self) -> datetime:
         return self.services.clock.get_now()
@@ -44,4 +46,5 @@ def create_context(settings: Settings, services: Services) -> AppContext:
         keyring=keyring,
         database=Database(settings.database_url, keyring, settings.database_pool_size),
         change_listener=ChangeListener(settings.database_url),
+        export_limiter=ExportLimiter(),
     )

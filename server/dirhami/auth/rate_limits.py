@@ -11,6 +11,7 @@ from dirhami.context import AppContext
 from dirhami.errors import ErrorCode, RateLimitError
 
 WINDOW = timedelta(hours=1)
+EMAIL_SCOPE = "codes per email"
 
 
 async def count_request(
@@ -44,7 +45,7 @@ async def count_code_request(
     client_limit = context.settings.hourly_code_limit_per_client
     email_limit = context.settings.hourly_code_limit_per_email
     await count_request(session, context, "codes per client", client_address, client_limit)
-    await count_request(session, context, "codes per email", email.lower(), email_limit)
+    await count_request(session, context, EMAIL_SCOPE, email.lower(), email_limit)
 
 
 async def count_verification(

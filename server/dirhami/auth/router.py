@@ -1,12 +1,13 @@
 from fastapi import APIRouter
 
+from dirhami.accounts.deletion import get_restore_deadline, is_purge_due, purge_account_if_due
 from dirhami.accounts.schemas import Account
 from dirhami.accounts.service import get_or_create_user
 from dirhami.auth import codes, rate_limits, sessions
 from dirhami.auth.cleanup import delete_expired_rows
 from dirhami.auth.code_email import send_code_email
 from dirhami.auth.schemas import CodeRequestInput, CodeVerificationInput, SignInResult
-from dirhami.web.dependencies import ClientAddress, Context, CurrentSession
+from dirhami.web.dependencies import ClientAddress, Context, RestrictedSession
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -34,11 +35,19 @@ async def verify_code(
     async with context.database.begin() as session:
         await codes.consume_code(session, context, body.email, body.code)
         user = await get_or_create_user(session, context, body.email)
+        if is_purge_due(user, context.get_now()):
+            # The purge job has not run yet, and the address must start with an empty account.
+            await purge_account_if_due(session, context, user.id)
+            user = await get_or_create_user(session, context, body.email)
         token = sessions.create_session(session, context, user.id)
-    return SignInResult(token=token, account=Account.model_validate(user))
+    return SignInResult(
+        token=token,
+        account=Account.model_validate(user),
+        restore_deadline=get_restore_deadline(user),
+    )
 
 
 @router.post("/sign-out", operation_id="auth.signOut", status_code=204)
-async def sign_out(context: Context, current_session: CurrentSession) -> None:
+async def sign_out(context: Context, current_session: RestrictedSession) -> None:
     async with context.database.begin() as session:
         await sessions.revoke_session(session, current_session)

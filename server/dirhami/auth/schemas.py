@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Literal
 
 from dirhami.accounts.schemas import Account
@@ -18,5 +19,8 @@ class CodeVerificationInput(InputModel):
 
 
 class SignInResult(OutputModel):
+    """With a restoreDeadline, the account is pending deletion: token can only restore it."""
+
     token: str
     account: Account
+    restore_deadline: datetime | None

@@ -2,6 +2,8 @@
 
 import asyncio
 import os
+import shutil
+from contextlib import suppress
 from pathlib import Path
 from typing import Protocol
 from uuid import UUID, uuid4
@@ -11,11 +13,16 @@ import aiofiles.os
 
 
 class MediaStore(Protocol):
+    """An implementation must be picklable, because export processes receive a copy."""
+
     async def write(self, user_id: UUID, media_id: UUID, content: bytes) -> None:
         """Store content durably, replacing any earlier content atomically."""
 
     async def read(self, user_id: UUID, media_id: UUID) -> bytes:
         """Raise FileNotFoundError if nothing is stored."""
+
+    async def delete_all(self, user_id: UUID) -> None:
+        """Delete every file of the user. It succeeds if there is none."""
 
 
 class DirectoryMediaStore:
@@ -38,3 +45,7 @@ class DirectoryMediaStore:
         async with aiofiles.open(self._directory / str(user_id) / str(media_id), "rb") as file:
             content: bytes = await file.read()
         return content
+
+    async def delete_all(self, user_id: UUID) -> None:
+        with suppress(FileNotFoundError):
+            await asyncio.to_thread(shutil.rmtree, self._directory / str(user_id))

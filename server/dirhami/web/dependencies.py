@@ -32,13 +32,27 @@ async def get_client_address(request: Request) -> str:
 ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
-async def get_current_session(
-    context: Context,
+async def get_token(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> ActiveSession:
+) -> str:
     if credentials is None:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "bearer token is missing")
-    return await authenticate_token(context, credentials.credentials)
+    return credentials.credentials
+
+
+Token = Annotated[str, Depends(get_token)]
+
+
+async def get_restricted_session(context: Context, token: Token) -> ActiveSession:
+    """Also accepts an account that is pending deletion, which may only restore or sign out."""
+    return await authenticate_token(context, token, allow_pending_deletion=True)
+
+
+RestrictedSession = Annotated[ActiveSession, Depends(get_restricted_session)]
+
+
+async def get_current_session(context: Context, token: Token) -> ActiveSession:
+    return await authenticate_token(context, token)
 
 
 CurrentSession = Annotated[ActiveSession, Depends(get_current_session)]
