@@ -33,6 +33,8 @@ export {
   useRecords,
 } from './react/use-records';
 export type { InvoiceResult } from './react/use-records';
+export { useServerPages } from './react/use-server-pages';
+export type { ServerPagesResult } from './react/use-server-pages';
 export { useAccount, useServerQuery } from './react/use-server-query';
 export type { ServerQueryResult } from './react/use-server-query';
 export { useApi, useDownloadSource, useSession } from './react/use-session';

@@ -30,6 +30,8 @@ export interface GroupedListProps<Row> {
   isLoading?: boolean;
   /** Notices and summaries that scroll with the list. */
   listHeader?: ReactElement;
+  /** The state of the next page, below the last row. */
+  listFooter?: ReactElement;
   onRefresh?(): Promise<unknown>;
   onEndReached?(): void;
   bottomPadding: number;
@@ -57,6 +59,7 @@ export function GroupedList<Row>({
   getRowKey,
   renderRow,
   listHeader,
+  listFooter,
   onRefresh,
   onEndReached,
   bottomPadding,
@@ -97,6 +100,7 @@ export function GroupedList<Row>({
       onEndReached={onEndReached}
       contentContainerStyle={{ paddingBottom: bottomPadding }}
       ListHeaderComponent={listHeader && <View className="gap-3 px-4 py-1">{listHeader}</View>}
+      ListFooterComponent={listFooter && <View className="px-4 py-1">{listFooter}</View>}
       ListEmptyComponent={<ListPlaceholder {...placeholderProps} />}
     />
   );

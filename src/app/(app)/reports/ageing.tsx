@@ -1,0 +1,1 @@
+export { AgeingScreen as default } from '@/features/reports';

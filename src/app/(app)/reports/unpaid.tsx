@@ -1,0 +1,1 @@
+export { UnpaidInvoicesScreen as default } from '@/features/reports';

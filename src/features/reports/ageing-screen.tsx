@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ReceivablesAgeing } from '@/api/schema';
+import { EmptyState } from '@/components/data/empty-state';
+import { FigureCard } from '@/components/data/figure-card';
+import { Screen } from '@/components/layout/screen';
+import { Badge } from '@/components/ui/badge';
+import { Divider } from '@/components/ui/card';
+import { ServerData } from '@/features/sync-status';
+import { useTranslation } from '@/i18n';
+import { useBusiness, useRefresh } from '@/sync';
+
+import { BUCKET_COLORS } from './ageing-buckets';
+import { ExportButton } from './export-button';
+import { buildAgeingReport } from './printed-reports';
+import { ReportSkeleton } from './report-skeleton';
+import { ShareRow } from './share-row';
+import { useAgeing } from './use-reports';
+
+export function AgeingScreen(): ReactNode {
+  const { t, formatDate } = useTranslation();
+  const { refresh } = useRefresh();
+  const business = useBusiness();
+  const query = useAgeing();
+  const { data } = query;
+  const buildReport = data && business ? () => buildAgeingReport(data, business) : undefined;
+  return (
+    <Screen
+      title={t('reports.ageing.title')}
+      subtitle={data && t('reports.ageing.asOf', { date: formatDate(data.asOfDate) })}
+      actions={<ExportButton buildReport={buildReport} />}
+      onRefresh={refresh}
+    >
+      <ServerData query={query} skeleton={<ReportSkeleton />}>
+        {(ageing) =>
+          ageing.outstandingFils > 0 ? (
+            <AgeingCard ageing={ageing} />
+          ) : (
+            <EmptyState
+              icon="checkmark-done"
+              tone="income"
+              title={t('reports.ageing.empty.title')}
+              message={t('reports.ageing.empty.message')}
+            />
+          )
+        }
+      </ServerData>
+    </Screen>
+  );
+}
+
+function AgeingCard({ ageing }: { ageing: ReceivablesAgeing }): ReactNode {
+  const { t } = useTranslation();
+  const { outstandingFils, buckets } = ageing;
+  const totalCount = buckets.reduce((sum, { invoiceCount }) => sum + invoiceCount, 0);
+  return (
+    <FigureCard
+      label={t('reports.ageing.outstanding')}
+      amountFils={outstandingFils}
+      badge={<Badge label={t('reports.invoiceCount', { count: totalCount })} />}
+      onPress={() => router.push('/reports/unpaid')}
+    >
+      <View className="-mb-2">
+        <Divider className="my-1" />
+        {buckets.map(({ bucket, amountFils, invoiceCount }) => (
+          <ShareRow
+            key={bucket}
+            label={t(`reports.ageing.buckets.${bucket}`)}
+            caption={t('reports.invoiceCount', { count: invoiceCount })}
+            amountFils={amountFils}
+            totalFils={outstandingFils}
+            color={BUCKET_COLORS[bucket]}
+            onPress={() => router.push(`/reports/unpaid?bucket=${bucket}`)}
+          />
+        ))}
+      </View>
+    </FigureCard>
+  );
+}
