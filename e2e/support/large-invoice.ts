@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Invoice } from '@/api/schema';
+import type { TestAccount } from '@test/test-account';
+
+/** Issues AED 22,050,000.00 to a customer with a 60-character name, to reveal clipping. */
+export async function issueLargeInvoice(account: TestAccount): Promise<Invoice> {
+  const customerId = await account.createCustomer({
+    name: 'Al Noor International Contracting and General Trading L.L.C.',
+  });
+  return account.issueInvoice({
+    format: 'full',
+    customerId,
+    lines: [
+      { id: randomUUID(), description: 'Villa construction', quantity: '4', unitPriceFils: 5e8 },
+      { id: randomUUID(), description: 'Landscaping', quantity: '1', unitPriceFils: 1e8 },
+    ],
+  });
+}
