@@ -57,7 +57,7 @@ export function Header({
             onPress={onClose}
           />
         )}
-        <View className="flex-1">
+        <View className={clsx('flex-1', !actions && !isTab && 'pe-2.5')}>
           <Text
             role="heading"
             variant={isTab ? 'title' : 'header'}
