@@ -49,6 +49,15 @@ def build_line(**overrides):
     }
 
 
+def build_random_line(random):
+    return build_line(
+        quantity=random.choice(["1", "3", "0.333", "2.5"]),
+        unitPriceFils=random.randint(100, 9999),
+        discountFils=random.randint(0, 30),
+        vatCategory=random.choice(["standard", "standard", "zero", "exempt"]),
+    )
+
+
 def build_invoice(**overrides):
     """A walk-in sale of AED 210, VAT included."""
     issue_date = overrides.get("issueDate", TODAY)

@@ -2,17 +2,7 @@ from random import Random
 
 import pytest
 
-from dev.server.routes import PlanInput, apply_plan
-from tests.support.factories import build_line
-
-
-def build_random_line(random):
-    return build_line(
-        quantity=random.choice(["1", "3", "0.333", "2.5"]),
-        unitPriceFils=random.randint(100, 9999),
-        discountFils=random.randint(0, 30),
-        vatCategory=random.choice(["standard", "standard", "zero", "exempt"]),
-    )
+from tests.support.factories import build_random_line
 
 
 async def send_random_operation(owner, random, invoice, payments):
@@ -53,7 +43,7 @@ def is_gap_free(records, field):
 
 @pytest.mark.parametrize("seed", range(3))
 async def test_random_operations_keep_books_consistent(owner, seed):
-    await owner.run(apply_plan, PlanInput(plan_id="pro"))
+    await owner.set_plan("pro")
 
     await run_random_operations(owner, Random(seed))
 
