@@ -1,23 +1,8 @@
-import asyncio
-
 import pytest
 from typer.testing import CliRunner
 
-from dev.server.settings import derive_secret
 from dirhami import cli
-
-
-def build_environment(database_url, media_directory):
-    return {
-        "DATABASE_URL": database_url,
-        "MEDIA_DIRECTORY": str(media_directory),
-        "SESSION_SECRET": derive_secret("sessions"),
-        "LOOKUP_SECRET": derive_secret("lookup"),
-        "ENCRYPTION_KEYS": f"1:{derive_secret('encryption')}",
-        "OPERATOR_EMAIL": "operator@example.com",
-        "SMTP_HOST": "127.0.0.1",
-        "SMTP_SENDER": "Dirhami <no-reply@example.com>",
-    }
+from tests.support.cli import build_environment, run_command
 
 
 @pytest.mark.parametrize(
@@ -27,6 +12,7 @@ def build_environment(database_url, media_directory):
         ("SESSION_SECRET", "k3J9x"),
         ("LOOKUP_SECRET", "please-change-this-before-going-live"),
         ("ENCRYPTION_KEYS", f"1:{'A' * 43}="),
+        ("OPERATOR_EMAIL", None),
         ("SMTP_HOST", None),
     ],
 )
@@ -46,10 +32,20 @@ def test_serve_refuses_missing_or_placeholder_setting(database_url, tmp_path, na
         ("rotate-epoch", "The database epoch is now"),
     ],
 )
-async def test_command_succeeds(isolated_app, tmp_path, command, expected_output):
-    environment = build_environment(isolated_app.state.context.settings.database_url, tmp_path)
-
-    # A command starts its own event loop, so it needs another thread.
-    result = await asyncio.to_thread(CliRunner().invoke, cli.app, [command], env=environment)
+async def test_command_succeeds(isolated_app, command, expected_output):
+    result = await run_command(isolated_app, command)
 
     assert result.stdout.startswith(expected_output)
+
+
+async def test_set_plan_finds_account_by_email_in_any_case(app, owner):
+    await run_command(app, "set-plan", owner.email.upper(), "pro", "--status", "past_due")
+
+    entitlement = await owner.get_entitlement()
+    assert (entitlement["planId"], entitlement["planStatus"]) == ("pro", "past_due")
+
+
+async def test_set_plan_refuses_unknown_email(app):
+    result = await run_command(app, "set-plan", "unknown@example.com", "pro")
+
+    assert (result.exit_code, result.stderr) == (1, "no account has email=unknown@example.com\n")

@@ -1,12 +1,11 @@
-import asyncio
-import email
-import email.policy
 import smtplib
+import ssl
 
 import pytest
 
 from dirhami.mail import Mail, SmtpMailSender
 from dirhami.settings import SmtpSettings
+from tests.support.smtp_server import create_certificate, run_smtp_server
 
 MAIL = Mail(to="owner@example.com", subject="رمز الدخول", text="الرمز: 123456\n")
 
@@ -14,21 +13,8 @@ MAIL = Mail(to="owner@example.com", subject="رمز الدخول", text="الر�
 @pytest.fixture
 async def smtp_server():
     """Yield the port and the received messages of an SMTP server that does not offer TLS."""
-    messages = []
-
-    async def handle_connection(reader, writer):
-        writer.write(b"220 ready\r\n")
-        while (command := (await reader.readline()).strip().upper()) not in (b"QUIT", b""):
-            if command == b"DATA":
-                writer.write(b"354 continue\r\n")
-                data = (await reader.readuntil(b"\r\n.\r\n")).removesuffix(b".\r\n")
-                messages.append(email.message_from_bytes(data, policy=email.policy.default))
-            writer.write(b"250 ok\r\n")
-        writer.write(b"221 bye\r\n")
-        writer.close()
-
-    async with await asyncio.start_server(handle_connection, "127.0.0.1", 0) as server:
-        yield server.sockets[0].getsockname()[1], messages
+    async with run_smtp_server() as server:
+        yield server
 
 
 def create_sender(port, **overrides):
@@ -50,5 +36,13 @@ async def test_nothing_is_sent_without_tls_by_default(smtp_server):
 
     with pytest.raises(smtplib.SMTPNotSupportedError):
         await create_sender(port).send(MAIL)
+
+    assert messages == []
+
+
+async def test_nothing_is_sent_to_server_with_untrusted_certificate(tmp_path):
+    async with run_smtp_server(create_certificate(tmp_path)) as (port, messages):
+        with pytest.raises(ssl.SSLCertVerificationError):
+            await create_sender(port).send(MAIL)
 
     assert messages == []

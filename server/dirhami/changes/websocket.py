@@ -1,6 +1,7 @@
 """The WebSocket protocol: the client sends {"token"}, then receives {"changeSeq"} messages."""
 
 import asyncio
+from contextlib import suppress
 
 import structlog
 from fastapi import WebSocket, WebSocketDisconnect, status
@@ -26,13 +27,19 @@ async def serve_websocket(websocket: WebSocket, context: AppContext) -> None:
     except WebSocketDisconnect:
         return
     except UnauthenticatedError:
-        await websocket.close(UNAUTHENTICATED_CLOSE_CODE)
+        await close_socket(websocket, UNAUTHENTICATED_CLOSE_CODE)
     except TimeoutError:
         # A slow connection is not a revoked session, so the client should try again.
-        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+        await close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER)
     except Exception as error:
         logger.error("websocket_failed", **describe_error(error))
-        await websocket.close(status.WS_1011_INTERNAL_ERROR)
+        await close_socket(websocket, status.WS_1011_INTERNAL_ERROR)
+
+
+async def close_socket(websocket: WebSocket, code: int) -> None:
+    # The client may have dropped the connection already.
+    with suppress(WebSocketDisconnect):
+        await websocket.close(code)
 
 
 async def receive_token(websocket: WebSocket) -> str:

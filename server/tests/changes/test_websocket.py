@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import text
 from websockets import ConnectionClosed, connect
 
+from tests.support.cli import run_command
 from tests.support.live_server import serve_on_loopback
 
 TIMEOUT_SECONDS = 20
@@ -53,6 +54,14 @@ async def test_socket_sends_change_seq_at_once_and_after_write(server_address, o
         assert await receive_next_change_seq(socket, after=1) == 2
 
 
+async def test_set_plan_command_is_announced(server_address, app, owner):
+    async with open_socket(server_address, {"token": owner.token}) as socket:
+        await socket.recv()
+        await run_command(app, "set-plan", owner.email, "standard")
+
+        assert await receive_next_change_seq(socket, after=1) == 2
+
+
 @pytest.mark.parametrize("first_message", [{"token": "not.a.token"}, {"token": 1}, []])
 async def test_socket_without_session_is_closed(server_address, first_message):
     async with open_socket(server_address, first_message) as socket:
@@ -75,3 +84,22 @@ async def test_write_during_listener_outage_is_announced(server_address, owner, 
         await owner.save_customer()
 
         assert await receive_next_change_seq(socket, after=1) == 2
+
+
+async def test_closing_dropped_socket_raises_nothing(app):
+    incoming = iter([{"type": "websocket.connect"}, {"type": "websocket.receive", "text": "{}"}])
+    sent_types = []
+
+    async def receive():
+        return next(incoming)
+
+    async def send(message):
+        sent_types.append(message["type"])
+        # An ASGI server raises OSError for a message to a closed connection.
+        if message["type"] == "websocket.close":
+            raise ConnectionResetError
+
+    scope = {"type": "websocket", "path": "/ws", "query_string": b"", "headers": []}
+    await app(scope, receive, send)
+
+    assert sent_types == ["websocket.accept", "websocket.close"]

@@ -3,7 +3,6 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from dev.server.routes import PlanInput, apply_plan
 from tests.support.database import record_statements
 from tests.support.factories import TOMORROW, build_line, build_payment
 from tests.support.owner import read_error, read_json
@@ -57,7 +56,7 @@ async def test_unregistered_business_charges_no_vat(owner):
 
 
 async def test_concurrent_issues_take_consecutive_numbers(owner):
-    await owner.run(apply_plan, PlanInput(plan_id="pro"))
+    await owner.set_plan("pro")
     drafts = [await owner.save_draft() for _ in range(20)]
 
     invoices = await asyncio.gather(*(owner.issue_invoice(draft["id"]) for draft in drafts))

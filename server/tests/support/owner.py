@@ -5,6 +5,8 @@ from uuid import UUID
 
 from httpx import ASGITransport, AsyncClient
 
+from dirhami.plans.enums import PlanId, PlanStatus
+from dirhami.plans.service import set_plan
 from dirhami.writes.writer import Writer
 from tests.support import factories
 from tests.support.factories import create_id
@@ -72,6 +74,12 @@ class Owner:
     async def get_record(self, list_name, record_id):
         records = (await self.list_changes())[list_name]
         return next(record for record in records if record["id"] == record_id)
+
+    async def set_plan(self, plan_id, plan_status="active"):
+        await self.run(set_plan, PlanId(plan_id), PlanStatus(plan_status))
+
+    async def get_entitlement(self):
+        return read_json(await self.get("/plans/entitlement"))
 
     async def save_record(self, list_name, body, record_id=None):
         response = await self.put(f"/{list_name}/{record_id or create_id()}", body)
