@@ -16,6 +16,8 @@ interface ListScreenProps<Row> extends HeaderProps, Omit<GroupedListProps<Row>, 
   toolbar?: ReactNode;
   /** The floating "New …" button. It is hidden while the empty state offers the same action. */
   createAction?: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** A new value starts the list from the top, as after choosing another filter. */
+  listKey?: string;
 }
 
 /** The frame of every list screen. */
@@ -26,6 +28,7 @@ export function ListScreen<Row>({
   actions,
   toolbar,
   createAction,
+  listKey,
   ...listProps
 }: ListScreenProps<Row>): ReactNode {
   const insets = useSafeAreaInsets();
@@ -39,7 +42,11 @@ export function ListScreen<Row>({
       {Boolean(toolbar) && !isUnused && (
         <View className={clsx('gap-2.5 px-4 pb-2', variant === 'editor' && 'pt-4')}>{toolbar}</View>
       )}
-      <GroupedList {...listProps} bottomPadding={bottomInset + FLOATING_BUTTON_CLEARANCE} />
+      <GroupedList
+        key={listKey}
+        {...listProps}
+        bottomPadding={bottomInset + FLOATING_BUTTON_CLEARANCE}
+      />
       {createAction && !isUnused && (
         <View
           className="absolute end-4 rounded-control"

@@ -1,16 +1,12 @@
 import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
-import { DetailRow } from '@/components/data/detail-row';
 import { useSchemaForm } from '@/components/form/use-schema-form';
-import { ConfirmSheet } from '@/components/layout/confirm-sheet';
 import { Screen } from '@/components/layout/screen';
 import { useDiscardGuard } from '@/components/layout/use-discard-guard';
 import { Button } from '@/components/ui/button';
 import { calculateRefund } from '@/domain/credit-totals';
-import { formatMoney } from '@/domain/money';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/context';
 import {
@@ -22,6 +18,7 @@ import {
   useToday,
 } from '@/sync';
 
+import { CreditConfirmSheet } from './credit-confirm-sheet';
 import { ReasonFields, RefundFields, ScopeFields } from './credit-note-fields';
 import {
   calculateCreditTotals,
@@ -102,34 +99,14 @@ export function CreditNoteEditor(props: CreditNoteEditorProps): ReactNode {
       <ReasonFields form={form} invoice={invoice} />
       {discardSheet}
       {fieldsToConfirm && (
-        <ConfirmSheet
-          title={t('creditNotes.confirmTitle', { amount: formatMoney(totals.totalFils) })}
-          message={t('creditNotes.confirmMessage', { number: invoice.number ?? '' })}
-          confirmLabel={t('creditNotes.issue')}
+        <CreditConfirmSheet
+          invoiceNumber={invoice.number ?? ''}
+          fields={fieldsToConfirm}
+          totalFils={totals.totalFils}
+          balanceFils={balanceFils}
           onConfirm={() => issueCreditNote(fieldsToConfirm)}
           onClose={() => setFieldsToConfirm(null)}
-        >
-          <View className="rounded-control bg-background px-4 py-2">
-            <DetailRow
-              label={t('creditNotes.reason')}
-              value={t(`creditNotes.reasons.${fieldsToConfirm.reason}`)}
-            />
-            {fieldsToConfirm.refundMethod && (
-              <DetailRow
-                label={joinParts(
-                  t('creditNotes.refund'),
-                  t(`common.paymentMethod.${fieldsToConfirm.refundMethod}`),
-                )}
-                amountFils={refundFils}
-              />
-            )}
-            <DetailRow
-              isEmphasized
-              label={t('creditNotes.balanceAfter')}
-              amountFils={balanceFils + refundFils - totals.totalFils}
-            />
-          </View>
-        </ConfirmSheet>
+        />
       )}
     </Screen>
   );

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { Invoice } from '@/api/schema';
+import { DetailRow } from '@/components/data/detail-row';
 import { FigureCard } from '@/components/data/figure-card';
+import { Divider } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { countDaysBetween, getToday } from '@/domain/dates';
@@ -50,7 +53,7 @@ export function BalanceCard({ invoice }: { invoice: InvoiceView }): ReactNode {
 }
 
 function Settlement({ invoice }: { invoice: Invoice }): ReactNode {
-  const { t, joinParts } = useTranslation();
+  const { t } = useTranslation();
   const { totalFils, paidFils, creditedFils, refundedFils } = invoice;
   const paidText = t('invoices.summary.paid', {
     paid: formatMoney(paidFils),
@@ -67,13 +70,13 @@ function Settlement({ invoice }: { invoice: Invoice }): ReactNode {
         {paidText}
       </Text>
       {creditedFils > 0 && (
-        <Text variant="secondary" color="muted" className="-mt-2">
-          {joinParts(
-            t('invoices.summary.credited', { amount: formatMoney(creditedFils) }),
-            refundedFils > 0 &&
-              t('invoices.summary.refunded', { amount: formatMoney(refundedFils) }),
+        <View className="-mb-1.5">
+          <Divider className="mb-1.5" />
+          <DetailRow label={t('invoices.summary.credited')} amountFils={creditedFils} />
+          {refundedFils > 0 && (
+            <DetailRow label={t('invoices.summary.refunded')} amountFils={refundedFils} />
           )}
-        </Text>
+        </View>
       )}
     </>
   );

@@ -66,8 +66,10 @@ export function DeleteDraftSheet({ invoice, onClose }: MenuProps): ReactNode {
   const { enqueue } = useOutbox();
 
   async function deleteDraft(): Promise<void> {
-    await enqueue({ operation: 'invoice.deleteDraft', id: invoice.id });
+    // Leaving first keeps the screen from showing its not-found state on the way out.
+    onClose();
     navigateBack();
+    await enqueue({ operation: 'invoice.deleteDraft', id: invoice.id });
     showToast({ message: t('invoices.draft.deleted') });
   }
 

@@ -91,6 +91,7 @@ export function InvoicesScreen(): ReactNode {
           {filter !== 'all' && <OwedTotal invoices={rows} />}
         </>
       }
+      listKey={filter}
       groups={groups}
       getRowKey={(invoice) => invoice.id}
       renderRow={(invoice) => <InvoiceRow invoice={invoice} />}

@@ -45,6 +45,7 @@ export function VoidSheet({ invoice, onClose }: VoidSheetProps): ReactNode {
         title={t('invoices.void.refusedTitle')}
         message={t(`invoices.void.${refusal}`)}
         confirmLabel={t('creditNotes.issue')}
+        cancelLabel={t('invoices.void.keep')}
         onConfirm={openCreditNoteEditor}
         onClose={onClose}
       />

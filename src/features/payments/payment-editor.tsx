@@ -1,15 +1,12 @@
+import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { DetailRow } from '@/components/data/detail-row';
-import { ListRow } from '@/components/data/list-row';
 import { EditorScreen } from '@/components/form/editor-screen';
 import { type SchemaForm, useSchemaForm } from '@/components/form/use-schema-form';
-import { Button } from '@/components/ui/button';
-import { Card, RowCard } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
-import { Avatar } from '@/components/ui/tile';
 import { PAYMENT_METHODS } from '@/domain/enums';
 import { formatEditableAmount, formatMoney } from '@/domain/money';
 import { useTranslation } from '@/i18n';
@@ -31,7 +28,7 @@ import {
   type PaymentFields,
   type PaymentFormValues,
 } from './payment-form';
-import { PAYMENT_METHOD_ICONS } from './payment-method-icons';
+import { PaymentInvoiceCard } from './payment-invoice-card';
 
 interface PaymentEditorProps {
   invoice: RecordView<'invoices'>;
@@ -69,10 +66,10 @@ export function PaymentEditor(props: PaymentEditorProps): ReactNode {
     onSubmit: (fields) =>
       submit({ operation: 'payment.record', body: { ...fields, id, invoiceId: invoice.id } }),
   });
+  const hasUnsavedChanges = useStore(form.store, (state) => !state.isDefaultValue);
   const methodOptions = PAYMENT_METHODS.map((value) => ({
     value,
     label: t(`common.paymentMethod.${value}`),
-    icon: PAYMENT_METHOD_ICONS[value],
   }));
   return (
     <EditorScreen
@@ -81,21 +78,12 @@ export function PaymentEditor(props: PaymentEditorProps): ReactNode {
       submitLabel={t('payments.save')}
       onSaved={() => router.dismissTo(`/invoices/${invoice.id}?receipt=${id}`)}
     >
-      <RowCard>
-        <ListRow
-          leading={<Avatar name={invoice.customerName} />}
-          title={invoice.customerName ?? t('common.walkInCustomer')}
-          subtitle={invoice.number ?? undefined}
-          trailing={
-            onChangeInvoice && (
-              <Button variant="link" label={t('common.change')} onPress={onChangeInvoice} />
-            )
-          }
-        />
-        <View className="px-4 py-2">
-          <DetailRow isEmphasized label={t('payments.stillOwed')} amountFils={balanceFils} />
-        </View>
-      </RowCard>
+      <PaymentInvoiceCard
+        invoice={invoice}
+        balanceFils={balanceFils}
+        hasUnsavedChanges={hasUnsavedChanges}
+        onChangeInvoice={onChangeInvoice}
+      />
       <Card className="gap-4 p-4">
         <AmountFields form={form} balanceFils={balanceFils} />
         <form.AppField name="method">

@@ -1,6 +1,8 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { type ReactNode, use, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 
+import { RevealFieldContext } from '@/components/layout/reveal-field';
 import { Notice } from '@/components/ui/notice';
 import { showToast } from '@/components/ui/toast';
 import { useTranslation } from '@/i18n';
@@ -17,19 +19,37 @@ interface QueuedNoticeProps {
   onEdit?(): void;
 }
 
-/** A command that needs the server: what will happen and Cancel, or why it was rejected. */
-export function QueuedNotice({
-  command,
-  title,
-  message,
-  rejectedTitle,
-  onEdit,
-}: QueuedNoticeProps): ReactNode {
+/**
+ * A command that needs the server: what will happen and Cancel, or why it was rejected. It scrolls
+ * into view once for each state, because it is the only feedback to the action that queued it.
+ */
+export function QueuedNotice(props: QueuedNoticeProps): ReactNode {
+  const { command, rejectedTitle, onEdit } = props;
+  const revealField = use(RevealFieldContext);
+  const isFocused = useIsFocused();
+  const viewRef = useRef<View>(null);
+  const revealedStateRef = useRef<QueuedCommand['state']>(null);
+
+  useEffect(() => {
+    if (!isFocused || !viewRef.current || revealedStateRef.current === command.state) return;
+    revealedStateRef.current = command.state;
+    revealField?.(viewRef.current);
+  }, [isFocused, command.state, revealField]);
+
+  return (
+    <View ref={viewRef}>
+      {command.state === 'rejected' ? (
+        <RejectedNotice command={command} title={rejectedTitle} onEdit={onEdit} />
+      ) : (
+        <WaitingNotice {...props} />
+      )}
+    </View>
+  );
+}
+
+function WaitingNotice({ command, title, message }: QueuedNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { cancel } = useOutbox();
-  if (command.state === 'rejected') {
-    return <RejectedNotice command={command} title={rejectedTitle} onEdit={onEdit} />;
-  }
 
   async function cancelCommand(): Promise<void> {
     const isCancelled = await cancel(command.commandId);
@@ -42,7 +62,7 @@ export function QueuedNotice({
   const isHeld = command.state === 'held';
   const actions = [
     isHeld && { label: t('syncStatus.review'), onPress: () => router.push('/sync') },
-    command.canCancel && { label: t('common.cancel'), onPress: cancelCommand },
+    command.canCancel && { label: t('syncStatus.cancel'), onPress: cancelCommand },
   ].filter((action) => action !== false);
   return (
     <Notice

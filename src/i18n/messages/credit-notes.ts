@@ -42,7 +42,7 @@ export const creditNotes = defineMessages(
     refund: 'Refund',
     refundMethod: 'Refunded by',
     refundNotice: 'The customer has already paid %{amount} of this, so it is recorded as a refund.',
-    confirmTitle: 'Issue a credit note for %{amount}?',
+    confirmTitle: 'Issue this credit note?',
     confirmMessage:
       'It reduces %{number} and gets its own number. It cannot be changed or deleted.',
     nothingLeft: {
@@ -113,7 +113,7 @@ export const creditNotes = defineMessages(
     refund: 'المبلغ المردود',
     refundMethod: 'طريقة ردّ المبلغ',
     refundNotice: 'سبق أن دفع العميل %{amount} من هذه القيمة، فيُسجَّل مبلغًا مردودًا له.',
-    confirmTitle: 'هل تريد إصدار إشعار دائن بقيمة %{amount}؟',
+    confirmTitle: 'هل تريد إصدار هذا الإشعار الدائن؟',
     confirmMessage: 'يخفّض الإشعار قيمة %{number} ويأخذ رقمًا خاصًا به، ولا يمكن تعديله أو حذفه.',
     nothingLeft: {
       title: 'لا يوجد ما يُخصم',
