@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 
 from dev.server.seeds.consultant_expenses import schedule_expenses
 from dev.server.seeds.seeder import Seeder
+from dev.server.seeds.vat_filings import schedule_filings
 from dirhami.businesses.schemas import BusinessInput
 from dirhami.credit_notes.schemas import CreditNoteInput, CreditNoteLineInput
 from dirhami.credit_notes.service import issue_credit_note
@@ -16,6 +17,7 @@ from dirhami.items.schemas import ItemInput
 from dirhami.payments.schemas import ReversalInput
 from dirhami.payments.service import reverse_payment
 
+FIRST_INVOICE_AGE_DAYS = 355
 BUSINESS = BusinessInput(
     trade_name="Noor Studio",
     trade_name_arabic="استوديو نور",
@@ -80,13 +82,14 @@ def schedule_consultant(seeder: Seeder) -> None:
     schedule_corrections(seeder, customers, items)
     schedule_open_invoices(seeder, customers, items)
     schedule_expenses(seeder)
+    schedule_filings(seeder, BUSINESS.vat_cycle, FIRST_INVOICE_AGE_DAYS)
 
 
 def schedule_paid_invoices(
     seeder: Seeder, customer_ids: list[UUID], items: dict[str, UUID]
 ) -> None:
     random = Random(1)
-    for age_days in range(355, 10, -11):
+    for age_days in range(FIRST_INVOICE_AGE_DAYS, 10, -11):
         project = items[random.choice(["brand", "website", "social", "brochure"])]
         hourly_item = items[random.choice(["photography", "consulting"])]
         lines = [seeder.build_line(project), seeder.build_line(hourly_item, random.randint(2, 8))]

@@ -1,3 +1,5 @@
+from datetime import date
+
 from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -39,3 +41,5 @@ class BusinessRow(RecordRow):
     bank_account_name: Mapped[str | None] = mapped_column(Encrypted())
     iban: Mapped[str | None] = mapped_column(Encrypted())
     vat_cycle: Mapped[VatCycle | None]
+    # The day on which vat_registered was turned on. None if it was on from the start.
+    vat_registered_on: Mapped[date | None]

@@ -21,6 +21,8 @@ async def save_business(write: Write, body: BusinessInput) -> None:
         next_receipt_seq=1,
         next_credit_note_seq=1,
     )
+    if body.vat_registered and business.vat_registered is False:
+        business.vat_registered_on = write.today
     business.assign_fields(body, exclude=("first_invoice_seq",))
     if body.first_invoice_seq is not None:
         set_first_invoice_seq(business, body.first_invoice_seq)

@@ -55,8 +55,11 @@ class Selection:
     date: SQLColumnExpression[dt.date]
     amount_fils: SQLColumnExpression[int]
     condition: ColumnElement[bool]
+    includes_zero_amounts: bool = False
 
     def match_rows(self) -> ColumnElement[bool]:
+        if self.includes_zero_amounts:
+            return self.condition
         return and_(self.condition, self.amount_fils != 0)
 
 

@@ -74,6 +74,7 @@ def upgrade() -> None:
         sa.Column("bank_account_name", sa.LargeBinary(), nullable=True),
         sa.Column("iban", sa.LargeBinary(), nullable=True),
         sa.Column("vat_cycle", sa.String(32), nullable=True),
+        sa.Column("vat_registered_on", sa.Date(), nullable=True),
         sa.CheckConstraint(
             "NOT vat_registered OR (trn IS NOT NULL AND emirate IS NOT NULL)",
             name=op.f("ck_businesses_registration"),
