@@ -5,7 +5,10 @@ import { ScrollView, View } from 'react-native';
 import { EmptyState } from '@/components/data/empty-state';
 import { useRefreshControl } from '@/components/layout/refresh-control';
 import { useReceivables } from '@/features/customers';
+import { PastDueNotice, UsageNotice } from '@/features/plans';
+import { DashboardFigures } from '@/features/reports';
 import { SyncBanner } from '@/features/sync-status';
+import { VatReturnReminder } from '@/features/vat-returns';
 import { useTranslation } from '@/i18n';
 import { useBusiness, useRecords, useRefresh } from '@/sync';
 
@@ -19,6 +22,7 @@ export function HomeScreen(): ReactNode {
   const business = useBusiness();
   const receivables = useReceivables();
   const hasInvoices = useRecords('invoices').length > 0;
+  const hasExpenses = useRecords('expenses').length > 0;
   const refreshControl = useRefreshControl(useRefresh().refresh, 'on-header');
   if (!business) return null;
   return (
@@ -32,6 +36,10 @@ export function HomeScreen(): ReactNode {
           <QuickActions />
           <View className="gap-3 px-4 pb-6 pt-3">
             <SyncBanner />
+            <VatReturnReminder />
+            {(hasInvoices || hasExpenses) && <DashboardFigures />}
+            <PastDueNotice />
+            <UsageNotice kind="invoices" />
             {hasInvoices ? (
               <TopReceivables receivables={receivables} />
             ) : (

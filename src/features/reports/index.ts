@@ -1,7 +1,12 @@
 export { AgeingScreen } from './ageing-screen';
 export { DashboardFigures } from './dashboard-figures';
+export { DocumentListScreen } from './document-list-screen';
 export { DrillDownScreen } from './drill-down-screen';
 export { ExportButton } from './export-button';
 export { ReportDocumentRow } from './report-document-row';
 export { ReportsScreen } from './reports-screen';
 export { UnpaidInvoicesScreen } from './unpaid-invoices-screen';
+export { buildProfitAndLossReport } from './printed-reports';
+export { ProfitAndLossView } from './profit-and-loss-view';
+export { ReportSkeleton } from './report-skeleton';
+export { useProfitAndLoss } from './use-reports';

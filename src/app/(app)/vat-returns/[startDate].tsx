@@ -1,0 +1,1 @@
+export { VatReturnScreen as default } from '@/features/vat-returns';

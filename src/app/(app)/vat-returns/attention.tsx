@@ -1,0 +1,1 @@
+export { VatAttentionScreen as default } from '@/features/vat-returns';

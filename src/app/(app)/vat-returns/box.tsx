@@ -1,0 +1,1 @@
+export { VatBoxScreen as default } from '@/features/vat-returns';

@@ -1,0 +1,1 @@
+export { VatDifferenceScreen as default } from '@/features/vat-returns';

@@ -1,0 +1,1 @@
+export { VatPeriodsScreen as default } from '@/features/vat-returns';

@@ -1,0 +1,1 @@
+export { VatLateEntriesScreen as default } from '@/features/vat-returns';
