@@ -15,6 +15,7 @@ const DATE_PATTERNS = {
   full: 'd MMM yyyy',
   dayMonth: 'd MMM',
   month: 'MMM',
+  monthName: 'MMMM',
   monthYear: 'MMMM yyyy',
   shortMonthYear: 'MMM yyyy',
 };

@@ -9,6 +9,7 @@ import { useTranslation } from '@/i18n';
 import { ApiError, unwrapResponse, useApi, useSession } from '@/sync';
 
 import { CODE_LENGTH, CodeInput, extractCode } from './code-input';
+import type { RestoreOffer } from './restore-step';
 import { SignInError } from './sign-in-error';
 import { SignInFrame } from './sign-in-frame';
 import { useRequestCode } from './use-request-code';
@@ -18,9 +19,11 @@ const RESEND_DELAY_SECONDS = 30;
 export function CodeStep({
   email,
   onChangeEmail,
+  onRestoreOffered,
 }: {
   email: string;
   onChangeEmail(): void;
+  onRestoreOffered(offer: RestoreOffer): void;
 }): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
@@ -36,10 +39,11 @@ export function CodeStep({
   const verification = useMutation({
     networkMode: 'always',
     async mutationFn(typedCode: string) {
-      const { token, account } = await unwrapResponse(
+      const { token, account, restoreDeadline } = await unwrapResponse(
         api.POST('/auth/verify', { body: { email, code: typedCode } }),
       );
-      await signIn(token, account);
+      if (restoreDeadline) onRestoreOffered({ token, account, restoreDeadline });
+      else await signIn(token, account);
     },
     onError: (error) => error instanceof ApiError && replaceCode(''),
   });

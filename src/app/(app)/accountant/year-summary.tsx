@@ -1,0 +1,1 @@
+export { YearSummaryScreen as default } from '@/features/accountant';
