@@ -24,7 +24,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dirhami.domain.enums import ExpenseCategory
 from dirhami.domain.periods import Period
-from dirhami.reports.figures import SOURCES
+from dirhami.reports.figures import SOURCES, Source
 from dirhami.reports.schemas import ReportFigureName as Figure
 
 ZERO = literal_column("0", BigInteger)
@@ -44,6 +44,10 @@ def sum_fils(amount_fils: SQLColumnExpression[int]) -> ColumnElement[int]:
     return cast(func.coalesce(func.sum(amount_fils), ZERO), BigInteger)
 
 
+def sum_figure(source: Source, figure: Figure) -> ColumnElement[int]:
+    return sum_fils(source.amounts_fils[figure]) if figure in source.amounts_fils else ZERO
+
+
 @cache
 def build_totals_statement(figures: tuple[Figure, ...]) -> Executable:
     """Sum by day first, so that the month is calculated once per day and not once per document."""
@@ -52,7 +56,7 @@ def build_totals_statement(figures: tuple[Figure, ...]) -> Executable:
             select(
                 source.date.label("date"),
                 source.category.label("category"),
-                *(sum_fils(source.amounts_fils.get(name, ZERO)).label(name) for name in figures),
+                *(sum_figure(source, name).label(name) for name in figures),
             )
             .where(
                 source.match_period(

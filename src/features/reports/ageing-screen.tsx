@@ -6,8 +6,11 @@ import type { ReceivablesAgeing } from '@/api/schema';
 import { EmptyState } from '@/components/data/empty-state';
 import { FigureCard } from '@/components/data/figure-card';
 import { Screen } from '@/components/layout/screen';
+import { Section } from '@/components/layout/section';
 import { Badge } from '@/components/ui/badge';
-import { Divider } from '@/components/ui/card';
+import { Divider, RowCard } from '@/components/ui/card';
+import { sortByKey } from '@/domain/sorting';
+import { ReceivableRow, useReceivables } from '@/features/customers';
 import { ServerData } from '@/features/sync-status';
 import { useTranslation } from '@/i18n';
 import { useBusiness, useRefresh } from '@/sync';
@@ -18,6 +21,8 @@ import { buildAgeingReport } from './printed-reports';
 import { ReportSkeleton } from './report-skeleton';
 import { ShareRow } from './share-row';
 import { useAgeing } from './use-reports';
+
+const MAX_LATE_CUSTOMER_COUNT = 5;
 
 export function AgeingScreen(): ReactNode {
   const { t, formatDate } = useTranslation();
@@ -47,6 +52,7 @@ export function AgeingScreen(): ReactNode {
           )
         }
       </ServerData>
+      <LateCustomers />
     </Screen>
   );
 }
@@ -77,5 +83,24 @@ function AgeingCard({ ageing }: { ageing: ReceivablesAgeing }): ReactNode {
         ))}
       </View>
     </FigureCard>
+  );
+}
+
+/** The customers whose debts are the oldest. A row opens the customer, with its reminder. */
+function LateCustomers(): ReactNode {
+  const { t } = useTranslation();
+  const lateReceivables = [...useReceivables().byCustomerId.values()].filter(
+    (receivable) => receivable.overdueFils > 0,
+  );
+  if (lateReceivables.length === 0) return null;
+  const oldestFirst = sortByKey(lateReceivables, (receivable) => receivable.earliestDueDate);
+  return (
+    <Section title={t('reports.ageing.lateCustomers')}>
+      <RowCard>
+        {oldestFirst.slice(0, MAX_LATE_CUSTOMER_COUNT).map((receivable) => (
+          <ReceivableRow key={receivable.customerId ?? 'walk-in'} receivable={receivable} />
+        ))}
+      </RowCard>
+    </Section>
   );
 }

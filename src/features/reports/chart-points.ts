@@ -15,6 +15,8 @@ export interface ChartPoints {
 
 /** More pairs of bars than this are too thin to read on a 320-point screen. */
 const MAX_MONTH_COUNT = 18;
+/** The chart clamps a value label to its plot, so the longest bars need room beyond their ends. */
+const DOMAIN_PADDING_RATIO = 0.16;
 const COMPACT_UNITS = [
   { suffix: 'B', dirhams: 1e9 },
   { suffix: 'M', dirhams: 1e6 },
@@ -54,6 +56,15 @@ export function groupChartPoints(months: ChartPoint[]): ChartPoints {
     });
   }
   return { unit: 'year', points: [...pointsByYear.values()] };
+}
+
+/** The range of the value axis, in fils. It includes zero and spans at least one dirham. */
+export function calculateDomain(points: ChartPoint[]): { min: number; max: number } {
+  const amountsFils = points.flatMap((point) => [point.firstFils, point.secondFils]);
+  const minFils = Math.min(0, ...amountsFils);
+  const maxFils = Math.max(FILS_PER_DIRHAM, ...amountsFils);
+  const paddingFils = (maxFils - minFils) * DOMAIN_PADDING_RATIO;
+  return { min: minFils < 0 ? minFils - paddingFils : 0, max: maxFils + paddingFils };
 }
 
 /** Dirhams to three significant digits, for a chart: 104049 becomes "1.04K". */

@@ -22,6 +22,10 @@ import { getDrillDownPath } from './drill-down';
 import { useDashboard } from './use-reports';
 
 const TILE_GAP = 12;
+/** The start and end padding together. */
+const TILE_PADDING = 24;
+/** From AED 1,000,000, an amount would be too small to read in half the screen's width. */
+const MIN_STACKED_FILS = 100_000_000;
 const TILE_FIGURES = ['sales', 'expenses'] as const;
 
 /** Home's sales and expenses of this month, and the VAT of the current VAT period. */
@@ -29,6 +33,7 @@ export function DashboardFigures(): ReactNode {
   const { t } = useTranslation();
   const query = useDashboard();
   const isVatRegistered = useBusiness()?.vatRegistered ?? false;
+  const rowWidth = useWindowDimensions().width - 2 * PAGE_PADDING;
   const { data, error } = query;
   if (!data && error) {
     return (
@@ -39,12 +44,16 @@ export function DashboardFigures(): ReactNode {
       />
     );
   }
+  const isStacked = TILE_FIGURES.some(
+    (figure) => Math.abs(data?.month[`${figure}Fils`] ?? 0) >= MIN_STACKED_FILS,
+  );
+  const tileWidth = isStacked ? rowWidth : (rowWidth - TILE_GAP) / 2;
   return (
     <View className="gap-3">
       <DataAgeNotice query={query} />
-      <View className="flex-row" style={{ gap: TILE_GAP }}>
+      <View className={isStacked ? 'flex-col' : 'flex-row'} style={{ gap: TILE_GAP }}>
         {TILE_FIGURES.map((figure) => (
-          <MonthTile key={figure} figure={figure} month={data?.month} />
+          <MonthTile key={figure} figure={figure} month={data?.month} width={tileWidth} />
         ))}
       </View>
       {isVatRegistered && !data && <ListSkeleton rowCount={1} />}
@@ -57,23 +66,24 @@ interface MonthTileProps {
   figure: (typeof TILE_FIGURES)[number];
   /** Undefined while loading. */
   month: ProfitTotals | undefined;
+  width: number;
 }
 
-function MonthTile({ figure, month }: MonthTileProps): ReactNode {
+function MonthTile({ figure, month, width }: MonthTileProps): ReactNode {
   const { t } = useTranslation();
-  const tileWidth = (useWindowDimensions().width - 2 * PAGE_PADDING - TILE_GAP) / 2;
   return (
-    <Card className="flex-1">
+    <Card className="grow">
       <Touchable
         disabled={!month}
         onPress={() => month && router.push(getDrillDownPath(figure, month))}
         className="grow items-start justify-between gap-0.5 py-3.5 pe-2 ps-4"
+        style={{ width }}
       >
         <Text variant="secondary" color="muted">
           {t(`reports.dashboard.${figure}`)}
         </Text>
         {month ? (
-          <Money variant="header" fils={month[`${figure}Fils`]} maxWidth={tileWidth - 24} />
+          <Money variant="header" fils={month[`${figure}Fils`]} maxWidth={width - TILE_PADDING} />
         ) : (
           <Skeleton className="my-1 h-[18px] w-24" />
         )}

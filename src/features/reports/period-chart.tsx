@@ -2,21 +2,19 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 
-import { FILS_PER_DIRHAM, formatMoney } from '@/domain/money';
+import { formatMoney } from '@/domain/money';
 import { useTranslation } from '@/i18n';
 import { getFontFamily } from '@/theme/fonts';
 import { PAGE_PADDING } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
-import { type ChartPoints, formatCompactAmount } from './chart-points';
+import { calculateDomain, type ChartPoints, formatCompactAmount } from './chart-points';
 
 export const SERIES_COLORS = { first: 'income', second: 'expense' } as const;
 
 const CHART_HEIGHT = 196;
 /** Narrower pairs of bars have no room for their values. */
 const MIN_LABELLED_POINT_WIDTH = 88;
-/** The library clamps a value label to the plot, so the tallest bar needs room above it. */
-const DOMAIN_SCALE = 1.12;
 
 interface PeriodChartProps extends ChartPoints {
   firstName: string;
@@ -28,7 +26,6 @@ export function PeriodChart({ unit, points, firstName, secondName }: PeriodChart
   const { t, isRtl, formatDate, formatPeriod } = useTranslation();
   const colors = useColors();
   const width = useWindowDimensions().width - 2 * PAGE_PADDING;
-  const amountsFils = points.flatMap((point) => [point.firstFils, point.secondFils]);
   const isSparse = width / points.length >= MIN_LABELLED_POINT_WIDTH;
   const summaryEntries = points.map((point) =>
     t('reports.chart.summaryEntry', {
@@ -51,14 +48,13 @@ export function PeriodChart({ unit, points, firstName, secondName }: PeriodChart
           { yKey: 'firstFils', color: colors[SERIES_COLORS.first] },
           { yKey: 'secondFils', color: colors[SERIES_COLORS.second] },
         ]}
-        yDomain={{
-          min: Math.min(0, ...amountsFils) * DOMAIN_SCALE,
-          max: Math.max(FILS_PER_DIRHAM, ...amountsFils) * DOMAIN_SCALE,
-        }}
+        yDomain={calculateDomain(points)}
         yTickCount={4}
         legend={false}
         barRadius={isSparse ? 5 : 2}
-        barWidthRatio={points.length === 1 ? 0.45 : 0.9}
+        barWidthRatio={points.length === 1 ? 0.45 : 0.8}
+        barGapRatio={0.06}
+        showHorizontalGridLines={!isSparse}
         showValuesOnTopOfBars={isSparse}
         formatYLabel={formatCompactAmount}
         formatXLabel={(date) =>

@@ -49,6 +49,7 @@ export const reports = defineMessages(
       subtitle: 'What you are owed, by days late',
       asOf: 'As of %{date}',
       outstanding: 'Outstanding',
+      lateCustomers: 'Who to remind first',
       buckets: {
         not_due: 'Not due yet',
         days_1_to_30: '1-30 days late',
@@ -91,8 +92,8 @@ export const reports = defineMessages(
       net_payable: 'الصافي المستحق',
     },
     negativeFigures: { profit: 'الخسارة', net_payable: 'الصافي القابل للاسترداد' },
-    outputOnSales: 'ضريبة المخرجات (المبيعات)',
-    inputOnExpenses: 'ضريبة المدخلات (المصروفات)',
+    outputOnSales: 'ضريبة المخرجات',
+    inputOnExpenses: 'ضريبة المدخلات',
     fileBy: 'آخر موعد %{date}',
     filed: 'قُدِّم الإقرار',
     margin: '%{percent} من المبيعات',
@@ -138,6 +139,7 @@ export const reports = defineMessages(
       subtitle: 'مستحقاتك حسب أيام التأخير',
       asOf: 'كما في %{date}',
       outstanding: 'المبالغ المستحقة',
+      lateCustomers: 'ابدأ بتذكير هؤلاء',
       buckets: {
         not_due: 'لم يحن موعدها',
         days_1_to_30: 'متأخرة حتى 30 يومًا',
