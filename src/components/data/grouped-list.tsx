@@ -26,6 +26,8 @@ export interface GroupedListProps<Row> {
   emptyState: EmptyStateProps;
   /** Pass it only while a search or filter is on: it selects the no-match state. */
   onClearFilters?(): void;
+  /** Replaces the no-match state, for a filter that is often empty. */
+  noMatchState?: EmptyStateProps;
   /** Shows the skeleton while there are no rows yet. */
   isLoading?: boolean;
   /** Notices and summaries that scroll with the list. */
@@ -123,10 +125,15 @@ function ListPlaceholder({
   isLoading,
   onClearFilters,
   emptyState,
-}: Pick<GroupedListProps<unknown>, 'isLoading' | 'onClearFilters' | 'emptyState'>): ReactNode {
+  noMatchState,
+}: Pick<
+  GroupedListProps<unknown>,
+  'isLoading' | 'onClearFilters' | 'emptyState' | 'noMatchState'
+>): ReactNode {
   const { t } = useTranslation();
   if (isLoading) return <ListSkeleton className="mx-4 mt-2" />;
   if (!onClearFilters) return <EmptyState {...emptyState} />;
+  if (noMatchState) return <EmptyState {...noMatchState} />;
   return (
     <EmptyState
       icon="search"

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { EditorScreen } from '@/components/form/editor-screen';
 import { NotFoundScreen } from '@/components/layout/not-found-screen';
 import { Card } from '@/components/ui/card';
+import { UsageNotice } from '@/features/plans';
 import { RejectedNotice, useEditedRecord } from '@/features/sync-status';
 import { useTranslation } from '@/i18n';
 
@@ -20,6 +21,7 @@ export function CustomerEditorScreen(): ReactNode {
       form={form}
       onSaved={initialRecord ? undefined : () => router.replace(`/customers/${id}`)}
     >
+      {!initialRecord && <UsageNotice kind="customers" />}
       <RejectedNotice command={record?.sync?.rejectedCommand} />
       <Card className="gap-4 p-4">
         <CustomerFields form={form} />

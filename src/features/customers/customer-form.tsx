@@ -8,8 +8,9 @@ import {
   getContactFormValues,
 } from '@/components/form/contact-schema';
 import { useSchemaForm } from '@/components/form/use-schema-form';
+import { useLimitedEnqueue } from '@/features/plans';
 import { useTranslation } from '@/i18n';
-import { type CommandOf, useBusiness, useOutbox, useRecord } from '@/sync';
+import { type CommandOf, useBusiness, useRecord } from '@/sync';
 
 /** A save replaces every field, so it must carry `archived` as well. */
 export function createCustomerSave(
@@ -33,7 +34,7 @@ export function useCustomerForm({
   onSaved,
 }: CustomerFormOptions): ContactForm {
   const { t } = useTranslation();
-  const { enqueue } = useOutbox();
+  const enqueue = useLimitedEnqueue('customers');
   const archived = useRecord('customers', id)?.archived ?? false;
   return useSchemaForm({
     defaultValues: getContactFormValues(initialContact),

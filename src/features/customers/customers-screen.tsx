@@ -13,7 +13,7 @@ import { SyncBadge, SyncBanner } from '@/features/sync-status';
 import { useTranslation } from '@/i18n';
 import { type RecordView, useRecords, useRefresh } from '@/sync';
 
-import { CUSTOMER_FILTERS, filterCustomers } from './customer-filters';
+import { CUSTOMER_FILTERS, type CustomerFilter, filterCustomers } from './customer-filters';
 import { ReceivableRow } from './receivable-row';
 import type { Receivable, Receivables } from './receivables';
 import { useReceivables } from './use-receivables';
@@ -36,12 +36,6 @@ export function CustomersScreen(): ReactNode {
     onPress: () => router.push('/customers/edit'),
   };
 
-  function clearFilters(): void {
-    setQuery('');
-    const hasActiveCustomers = customers.some(({ archived }) => !archived);
-    router.setParams({ filter: hasActiveCustomers ? 'all' : 'archived' });
-  }
-
   return (
     <ListScreen
       title={t('customers.title')}
@@ -52,16 +46,7 @@ export function CustomersScreen(): ReactNode {
             onChangeText={setQuery}
             placeholder={t('customers.searchPlaceholder')}
           />
-          <ChipRow>
-            {CUSTOMER_FILTERS.map((name) => (
-              <Chip
-                key={name}
-                label={t(`customers.filters.${name}`)}
-                isSelected={name === filter}
-                onPress={() => router.setParams({ filter: name })}
-              />
-            ))}
-          </ChipRow>
+          <FilterChips filter={filter} />
         </>
       }
       listHeader={
@@ -82,10 +67,35 @@ export function CustomersScreen(): ReactNode {
         action: createAction,
       }}
       // The default filter hides archived customers, so a filter is on whenever any exist.
-      onClearFilters={customers.length > 0 ? clearFilters : undefined}
+      onClearFilters={customers.length > 0 ? () => setQuery('') : undefined}
+      noMatchState={
+        filteredCustomers.length > 0
+          ? undefined
+          : {
+              icon: filter === 'owing' ? 'checkmark-done' : 'archive',
+              title: t(`customers.emptyFilter.${filter}.title`),
+              message: t(`customers.emptyFilter.${filter}.message`),
+            }
+      }
       createAction={createAction}
       onRefresh={refresh}
     />
+  );
+}
+
+function FilterChips({ filter }: { filter: CustomerFilter }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ChipRow>
+      {CUSTOMER_FILTERS.map((name) => (
+        <Chip
+          key={name}
+          label={t(`customers.filters.${name}`)}
+          isSelected={name === filter}
+          onPress={() => router.setParams({ filter: name })}
+        />
+      ))}
+    </ChipRow>
   );
 }
 

@@ -35,15 +35,16 @@ function useAmountEntry(form: ExpenseForm): AmountEntry {
 
 export function AmountFields({ form, hasVat }: { form: ExpenseForm; hasVat: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { amountMode, vatTreatment } = useAmountEntry(form);
-  const hasModes = hasVat && vatTreatment !== 'reverse_charge';
+  const entry = useAmountEntry(form);
+  const { amountMode, vatTreatment } = entry;
+  const isVatCharged = hasVat && vatTreatment !== 'reverse_charge';
   const modeOptions = AMOUNT_MODES.map((value) => ({
     value,
     label: t(`expenses.amountMode.${value}`),
   }));
   return (
     <>
-      {hasModes && (
+      {isVatCharged && (
         <form.AppField name="amountMode">
           {(field) => (
             <SegmentedControl
@@ -58,19 +59,19 @@ export function AmountFields({ form, hasVat }: { form: ExpenseForm; hasVat: bool
       <form.AppField name="amount">
         {(field) => (
           <field.AmountField
-            label={t(hasModes ? `expenses.amount.${amountMode}` : 'fields.amount')}
+            label={t(isVatCharged ? `expenses.amount.${amountMode}` : 'fields.amount')}
           />
         )}
       </form.AppField>
+      {isVatCharged && <VatAmountField form={form} entry={entry} />}
     </>
   );
 }
 
-export function VatFields({ form }: { form: ExpenseForm }): ReactNode {
+export function VatTreatmentFields({ form }: { form: ExpenseForm }): ReactNode {
   const { t } = useTranslation();
   const entry = useAmountEntry(form);
   const amounts = calculateExpenseAmounts(entry);
-  const isReverseCharge = amounts.vatTreatment === 'reverse_charge';
   const treatmentOptions = VAT_TREATMENTS.map((value) => ({
     value,
     label: t(`expenses.treatment.${value}.label`),
@@ -78,7 +79,6 @@ export function VatFields({ form }: { form: ExpenseForm }): ReactNode {
   }));
   return (
     <>
-      {!isReverseCharge && <VatAmountField form={form} entry={entry} />}
       <form.AppField
         name="vatTreatment"
         // Reverse charge hides the VAT field, so text typed there must not block saving.

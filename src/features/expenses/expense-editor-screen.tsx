@@ -6,11 +6,12 @@ import { DeleteButton } from '@/components/layout/delete-button';
 import { NotFoundScreen } from '@/components/layout/not-found-screen';
 import { Card } from '@/components/ui/card';
 import { EXPENSE_CATEGORIES } from '@/domain/enums';
+import { UsageNotice } from '@/features/plans';
 import { RejectedNotice, useEditedRecord } from '@/features/sync-status';
 import { useTranslation } from '@/i18n';
 import { useBusiness, useOutbox, useToday } from '@/sync';
 
-import { AmountFields, VatFields } from './amount-fields';
+import { AmountFields, VatTreatmentFields } from './amount-fields';
 import { CATEGORY_ICONS } from './category-icons';
 import { hasVatFields } from './expense-form';
 import { FiledFigures } from './filed-figures';
@@ -44,36 +45,27 @@ export function ExpenseEditorScreen(): ReactNode {
         )
       }
     >
+      {!initialRecord && <UsageNotice kind="expenses" />}
       <RejectedNotice command={record?.sync?.rejectedCommand} />
       {filedExpense && <FiledFigures expense={filedExpense} />}
       <ReceiptPhoto form={form} />
-      <Card className="gap-4 p-4">
-        {!filedExpense && <AmountFields form={form} hasVat={hasVat} />}
-        <CategoryField form={form} />
-        {!filedExpense && hasVat && <VatFields form={form} />}
-      </Card>
-      <Card className="gap-4 p-4">
-        <DetailFields form={form} expense={record} />
-      </Card>
+      {!filedExpense && (
+        <Card className="gap-4 p-4">
+          <AmountFields form={form} hasVat={hasVat} />
+        </Card>
+      )}
+      <PurchaseFields form={form} expense={record} />
+      {!filedExpense && hasVat && (
+        <Card className="gap-4 p-4">
+          <VatTreatmentFields form={form} />
+        </Card>
+      )}
+      <ReferenceFields form={form} />
     </EditorScreen>
   );
 }
 
-function CategoryField({ form }: { form: ExpenseForm }): ReactNode {
-  const { t } = useTranslation();
-  const options = EXPENSE_CATEGORIES.map((value) => ({
-    value,
-    label: t(`common.expenseCategory.${value}`),
-    icon: CATEGORY_ICONS[value],
-  }));
-  return (
-    <form.AppField name="category">
-      {(field) => <field.SelectField label={t('expenses.category')} options={options} />}
-    </form.AppField>
-  );
-}
-
-function DetailFields({
+function PurchaseFields({
   form,
   expense,
 }: {
@@ -82,14 +74,30 @@ function DetailFields({
 }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const categoryOptions = EXPENSE_CATEGORIES.map((value) => ({
+    value,
+    label: t(`common.expenseCategory.${value}`),
+    icon: CATEGORY_ICONS[value],
+  }));
   return (
-    <>
+    <Card className="gap-4 p-4">
+      <form.AppField name="category">
+        {(field) => <field.SelectField label={t('expenses.category')} options={categoryOptions} />}
+      </form.AppField>
+      <form.AppField name="supplierId">{() => <SupplierField expense={expense} />}</form.AppField>
       {!expense?.vatReturnId && (
         <form.AppField name="date">
           {(field) => <field.DateField label={t('fields.date')} maximumDate={today} />}
         </form.AppField>
       )}
-      <form.AppField name="supplierId">{() => <SupplierField expense={expense} />}</form.AppField>
+    </Card>
+  );
+}
+
+function ReferenceFields({ form }: { form: ExpenseForm }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-4 p-4">
       <form.AppField name="supplierInvoiceNumber">
         {(field) => (
           <field.TextField
@@ -103,6 +111,6 @@ function DetailFields({
       <form.AppField name="note">
         {(field) => <field.TextField isOptional multiline label={t('fields.note')} />}
       </form.AppField>
-    </>
+    </Card>
   );
 }

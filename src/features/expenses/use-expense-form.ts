@@ -2,8 +2,9 @@ import { useState } from 'react';
 
 import type { Expense } from '@/api/schema';
 import { type SchemaForm, useSchemaForm } from '@/components/form/use-schema-form';
+import { useLimitedEnqueue } from '@/features/plans';
 import { useTranslation } from '@/i18n';
-import { useBusiness, useOutbox, useRecord, useRecords, useSaveImage, useToday } from '@/sync';
+import { useBusiness, useRecord, useRecords, useSaveImage, useToday } from '@/sync';
 
 import {
   createExpenseSchema,
@@ -17,7 +18,7 @@ export type ExpenseForm = SchemaForm<ExpenseFormValues, ExpenseFormOutput>;
 
 export function useExpenseForm(id: string, initialExpense: Expense | null): ExpenseForm {
   const { t } = useTranslation();
-  const { enqueue } = useOutbox();
+  const enqueue = useLimitedEnqueue('expenses');
   const saveImage = useSaveImage();
   const today = useToday();
   const vatRegistered = useBusiness()?.vatRegistered ?? false;

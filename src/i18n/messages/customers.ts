@@ -21,6 +21,20 @@ export const customers = defineMessages(
       title: 'Add your first customer',
       message: 'Save their details once, and always see what they owe you.',
     },
+    emptyFilter: {
+      all: {
+        title: 'All your customers are archived',
+        message: 'Restore one from Archived, or add a new customer.',
+      },
+      owing: {
+        title: 'No customer owes you',
+        message: 'Customers with unpaid invoices will show up here.',
+      },
+      archived: {
+        title: 'No archived customers',
+        message: 'Archive a past customer to hide them and keep their invoices.',
+      },
+    },
     detail: {
       owed: 'Still owed',
       settled: 'All settled',
@@ -111,6 +125,20 @@ export const customers = defineMessages(
     dueOn: 'تستحق %{date}',
     dueToday: 'تستحق اليوم',
     empty: { title: 'أضف أول عميل', message: 'احفظ بياناته مرة واحدة، واعرف دائمًا ما عليه لك.' },
+    emptyFilter: {
+      all: {
+        title: 'كل عملائك مؤرشفون',
+        message: 'استعد عميلًا من «المؤرشفون»، أو أضف عميلًا جديدًا.',
+      },
+      owing: {
+        title: 'لا مستحقات على عملائك',
+        message: 'سيظهر هنا العملاء الذين لديهم فواتير غير مسدَّدة.',
+      },
+      archived: {
+        title: 'لا يوجد عملاء مؤرشفون',
+        message: 'أرشف العميل السابق لإخفائه مع الاحتفاظ بفواتيره.',
+      },
+    },
     detail: {
       owed: 'المتبقي عليه',
       settled: 'لا مستحقات',

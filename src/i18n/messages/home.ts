@@ -14,8 +14,7 @@ export const home = defineMessages(
     nobodyOwes: { title: 'Nobody owes you', message: 'Unpaid invoices will show up here.' },
     empty: {
       title: 'Create your first invoice.',
-      message:
-        'It takes less than a minute. Send it by WhatsApp or email, and see here who owes you.',
+      message: 'Add what you sold, then send it to your customer by WhatsApp or email.',
       action: 'Create invoice',
     },
   },
@@ -38,7 +37,7 @@ export const home = defineMessages(
     nobodyOwes: { title: 'لا مستحقات على أحد', message: 'ستظهر الفواتير غير المسدَّدة هنا.' },
     empty: {
       title: 'أنشئ فاتورتك الأولى.',
-      message: 'تستغرق أقل من دقيقة. أرسلها عبر واتساب أو البريد، وتابع مستحقاتك من هنا.',
+      message: 'أضف ما بعته، ثم أرسلها إلى عميلك عبر واتساب أو البريد.',
       action: 'إنشاء فاتورة',
     },
   },
