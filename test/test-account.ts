@@ -114,6 +114,10 @@ export class TestAccount {
     return invoices[0]!;
   }
 
+  async issueInvoices(count: number): Promise<void> {
+    await Promise.all(Array.from({ length: count }, () => this.issueInvoice()));
+  }
+
   recordPayment(invoiceId: string, amountFils: number): Promise<ChangeSet> {
     return this.sendRequest('POST', '/payments', {
       id: randomUUID(),

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { DiscardSheet } from '@/components/layout/use-discard-guard';
 import { Notice } from '@/components/ui/notice';
+import { UsageNotice } from '@/features/plans';
 import { useTranslation } from '@/i18n';
 
 import { useEditor, useEditorValue, useIsLocked, useSavedInvoice } from './editor-context';
@@ -61,7 +62,7 @@ function SavedInvoiceNotice(): ReactNode {
     );
   }
   const error = invoice?.sync?.error;
-  if (!error) return null;
+  if (!error) return <UsageNotice kind="invoices" />;
   return (
     <Notice tone="danger" title={t('editor.rejectedTitle')} message={t(`errors.${error.code}`)} />
   );

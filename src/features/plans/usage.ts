@@ -1,9 +1,8 @@
-import { addMonths, format, parseISO } from 'date-fns';
-
 import type { Entitlement, Plan, PlanFeature } from '@/api/schema';
+import { addMonths, getMonthKey, getMonthStart } from '@/domain/dates';
 
 export const USAGE_KINDS = ['invoices', 'customers', 'expenses'] as const;
-export const PLAN_FEATURES = ['reportExport', 'csvExport'] as const satisfies PlanFeature[];
+export const LIMIT_KINDS = [...USAGE_KINDS, 'reportExport', 'csvExport'] as const;
 
 export type UsageKind = (typeof USAGE_KINDS)[number];
 /** What sent the user to the Plan screen: the value of its `limit` parameter. */
@@ -25,7 +24,7 @@ const LIMIT_FIELDS = {
 } as const satisfies Record<UsageKind, keyof Plan>;
 
 export function parseLimitKind(value: string | undefined): LimitKind | undefined {
-  return [...USAGE_KINDS, ...PLAN_FEATURES].find((kind) => kind === value);
+  return LIMIT_KINDS.find((kind) => kind === value);
 }
 
 export function isUsageKind(kind: LimitKind): kind is UsageKind {
@@ -38,7 +37,7 @@ export function getLimit(plan: Plan, kind: UsageKind): number | null {
 
 /** The monthly counts of an entitlement stored in an earlier month are 0 today. */
 export function getUsage(entitlement: Entitlement, kind: UsageKind, today: string): Usage {
-  const hasReset = kind !== 'customers' && today.slice(0, 7) > entitlement.usage.month;
+  const hasReset = kind !== 'customers' && getMonthKey(today) > entitlement.usage.month;
   const usedCount = hasReset ? 0 : entitlement.usage[kind];
   const limit = getLimit(entitlement.effectivePlan, kind);
   return { usedCount, limit, level: getUsageLevel(usedCount, limit) };
@@ -51,7 +50,7 @@ function getUsageLevel(usedCount: number, limit: number | null): UsageLevel {
 
 /** The first day of the month after `today`, when the monthly counts return to 0. */
 export function getResetDate(today: string): string {
-  return format(addMonths(parseISO(today), 1), 'yyyy-MM-01');
+  return addMonths(getMonthStart(today), 1);
 }
 
 /** Whether the effective plan includes the feature `kind`, or allows one more record of it. */

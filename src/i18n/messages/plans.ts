@@ -1,3 +1,235 @@
 import { defineMessages } from '../define-messages';
 
-export const plans = defineMessages({}, {});
+export const plans = defineMessages(
+  {
+    title: 'Plan',
+    currentPlan: 'Your plan',
+    seePlans: 'See plans',
+    unlimited: 'Unlimited',
+    included: 'Included',
+    notIncluded: 'Not included',
+    names: { free: 'Free', standard: 'Standard', pro: 'Pro' },
+    taglines: {
+      free: 'For getting started',
+      standard: 'For a growing business',
+      pro: 'No limits at all',
+    },
+    status: { active: 'Active', past_due: 'Payment due', cancelled: 'Cancelled' },
+    usage: {
+      invoices: 'Invoices this month',
+      customers: 'Customers',
+      expenses: 'Expenses this month',
+      ofLimit: '%{used} of %{limit}',
+      resetDate: 'Monthly counts start again on %{date}.',
+    },
+    near: {
+      invoices: 'You’ve issued %{used} of your %{limit} invoices this month.',
+      customers: 'You have %{used} of the %{limit} customers your plan allows.',
+      expenses: 'You’ve added %{used} of your %{limit} expenses this month.',
+    },
+    reached: {
+      invoices: {
+        title: 'Monthly invoice limit reached',
+        message: 'Your drafts are kept. Upgrade to issue them now, or wait until %{date}.',
+      },
+      customers: {
+        title: 'Customer limit reached',
+        message: 'What you enter is kept. Upgrade to add more. Archived customers count too.',
+      },
+      expenses: {
+        title: 'Monthly expense limit reached',
+        message: 'What you enter is kept. Upgrade to add more now, or wait until %{date}.',
+      },
+      reportExport: {
+        title: 'Report export needs Standard or Pro',
+        message: 'Reading your reports in the app is always free.',
+      },
+      csvExport: {
+        title: 'CSV export needs Pro',
+        message: 'The full archive of your records is free on every plan.',
+      },
+    },
+    pastDue: {
+      title: 'Your plan’s payment is overdue',
+      message: 'Everything still works. Renew %{plan} to keep it that way.',
+      action: 'Renew',
+    },
+    cancelled: {
+      title: 'Your %{plan} plan was cancelled',
+      message: 'The Free limits apply to anything new. All your records are still here.',
+    },
+    requested: {
+      upgradeTitle: 'Upgrade requested',
+      changeTitle: 'Plan change requested',
+      message:
+        'You asked for %{plan} on %{date}. We’ll email %{email} to arrange it, and the app will update by itself.',
+    },
+    choose: 'Choose a plan',
+    period: { label: 'Billing period', monthly: 'Monthly', annual: 'Annual' },
+    perPeriod: { monthly: 'a month', annual: 'a year' },
+    price: { monthly: '%{price} a month', annual: '%{price} a year' },
+    saving: 'Save %{amount}',
+    comparison: {
+      title: 'Compare plans',
+      invoices: 'Invoices a month',
+      customers: 'Customers',
+      expenses: 'Expenses a month',
+      reportExport: 'Report PDFs',
+      csvExport: 'CSV export',
+      cell: '%{plan}: %{value}',
+    },
+    everyPlan: {
+      title: 'In every plan',
+      designs: 'All six invoice designs',
+      receipts: 'Unlimited payments, receipts and credit notes',
+      reports: 'All reports, on screen',
+      archive: 'A full archive of your records',
+    },
+    action: {
+      upgrade: 'Upgrade to %{plan}',
+      downgrade: 'Switch to %{plan}',
+      renew: 'Renew %{plan}',
+      requested: 'Request sent',
+    },
+    downgradeMessage: 'Your records stay as they are. The lower limits apply only to new ones.',
+    purchase: {
+      granted: 'You’re now on %{plan}.',
+      requested: 'Your request was sent.',
+      cancelled: 'Purchase cancelled. You were not charged.',
+      failedTitle: 'Your plan was not changed',
+      failedMessage: 'The purchase did not go through. Please try again.',
+      offline: 'Connect to the internet to change your plan.',
+    },
+    restore: {
+      action: 'Restore purchase',
+      found: 'Your %{plan} plan is on this phone.',
+      notFound: 'This account has no paid plan to restore.',
+    },
+    finish: {
+      title: 'Your plan has room now',
+      message: {
+        one: '1 record is waiting for you to finish.',
+        other: '%{count} records are waiting for you to finish.',
+      },
+      issue: 'Finish issuing',
+      save: 'Finish saving',
+      confirmed: 'Everything is saved.',
+      queued: 'This will finish when you’re online.',
+    },
+  },
+  {
+    title: 'الباقة',
+    currentPlan: 'باقتك',
+    seePlans: 'عرض الباقات',
+    unlimited: 'بلا حدود',
+    included: 'مشمول',
+    notIncluded: 'غير مشمول',
+    names: { free: 'المجانية', standard: 'القياسية', pro: 'الاحترافية' },
+    taglines: { free: 'لبداية نشاطك', standard: 'لنشاط ينمو', pro: 'بلا أي حدود' },
+    status: { active: 'سارية', past_due: 'الدفع متأخر', cancelled: 'ملغاة' },
+    usage: {
+      invoices: 'فواتير هذا الشهر',
+      customers: 'العملاء',
+      expenses: 'مصروفات هذا الشهر',
+      ofLimit: '%{used} من %{limit}',
+      resetDate: 'يبدأ العدّ الشهري من جديد في %{date}.',
+    },
+    near: {
+      invoices: 'أصدرت %{used} من أصل %{limit} من فواتير هذا الشهر.',
+      customers: 'عدد عملائك %{used} من أصل %{limit} تتيحها باقتك.',
+      expenses: 'أضفت %{used} من أصل %{limit} من مصروفات هذا الشهر.',
+    },
+    reached: {
+      invoices: {
+        title: 'بلغت الحد الشهري للفواتير',
+        message: 'مسوداتك محفوظة. رقِّ باقتك لإصدارها الآن، أو انتظر حتى %{date}.',
+      },
+      customers: {
+        title: 'بلغت الحد الأقصى للعملاء',
+        message: 'لن يضيع ما تُدخله. رقِّ باقتك لإضافة المزيد. يُحتسب العملاء المؤرشفون أيضًا.',
+      },
+      expenses: {
+        title: 'بلغت الحد الشهري للمصروفات',
+        message: 'لن يضيع ما تُدخله. رقِّ باقتك لإضافة المزيد الآن، أو انتظر حتى %{date}.',
+      },
+      reportExport: {
+        title: 'تصدير التقارير يتطلب الباقة القياسية أو الاحترافية',
+        message: 'عرض تقاريرك داخل التطبيق مجاني دائمًا.',
+      },
+      csvExport: {
+        title: 'تصدير CSV يتطلب الباقة الاحترافية',
+        message: 'الأرشيف الكامل لسجلاتك مجاني في كل الباقات.',
+      },
+    },
+    pastDue: {
+      title: 'تأخر سداد اشتراكك',
+      message: 'كل شيء ما زال يعمل. جدّد الباقة %{plan} لتحتفظ بمزاياها.',
+      action: 'تجديد',
+    },
+    cancelled: {
+      title: 'أُلغيت باقتك %{plan}',
+      message: 'تسري حدود الباقة المجانية على ما تضيفه. سجلاتك كلها باقية.',
+    },
+    requested: {
+      upgradeTitle: 'تم طلب الترقية',
+      changeTitle: 'تم طلب تغيير الباقة',
+      message:
+        'طلبت الباقة %{plan} في %{date}. سنراسلك على %{email} لإتمام الطلب، وسيتحدّث التطبيق تلقائيًا.',
+    },
+    choose: 'اختر باقة',
+    period: { label: 'مدة الاشتراك', monthly: 'شهري', annual: 'سنوي' },
+    perPeriod: { monthly: 'شهريًا', annual: 'سنويًا' },
+    price: { monthly: '%{price} شهريًا', annual: '%{price} سنويًا' },
+    saving: 'وفّر %{amount}',
+    comparison: {
+      title: 'قارن بين الباقات',
+      invoices: 'الفواتير شهريًا',
+      customers: 'العملاء',
+      expenses: 'المصروفات شهريًا',
+      reportExport: 'تقارير PDF',
+      csvExport: 'تصدير CSV',
+      cell: '%{plan}: %{value}',
+    },
+    everyPlan: {
+      title: 'في كل الباقات',
+      designs: 'تصاميم الفواتير الستة كلها',
+      receipts: 'دفعات وسندات قبض وإشعارات دائنة بلا حدود',
+      reports: 'عرض كل التقارير داخل التطبيق',
+      archive: 'أرشيف كامل لسجلاتك',
+    },
+    action: {
+      upgrade: 'الترقية إلى %{plan}',
+      downgrade: 'الانتقال إلى %{plan}',
+      renew: 'تجديد الباقة %{plan}',
+      requested: 'أُرسل الطلب',
+    },
+    downgradeMessage: 'تبقى سجلاتك كما هي، وتسري الحدود الأقل على السجلات الجديدة فقط.',
+    purchase: {
+      granted: 'أنت الآن على الباقة %{plan}.',
+      requested: 'أُرسل طلبك.',
+      cancelled: 'أُلغي الشراء، ولم يُخصم منك شيء.',
+      failedTitle: 'لم تتغير باقتك',
+      failedMessage: 'لم تكتمل عملية الشراء. أعد المحاولة.',
+      offline: 'اتصل بالإنترنت لتغيير باقتك.',
+    },
+    restore: {
+      action: 'استعادة الاشتراك',
+      found: 'باقتك %{plan} مفعّلة على هذا الهاتف.',
+      notFound: 'لا توجد في هذا الحساب باقة مدفوعة لاستعادتها.',
+    },
+    finish: {
+      title: 'باقتك تتيح لك المتابعة الآن',
+      message: {
+        one: 'سجل واحد بانتظار إكماله.',
+        two: 'سجلان بانتظار إكمالهما.',
+        few: '%{count} سجلات بانتظار إكمالها.',
+        many: '%{count} سجلًا بانتظار إكمالها.',
+        other: '%{count} سجل بانتظار إكمالها.',
+      },
+      issue: 'إكمال الإصدار',
+      save: 'إكمال الحفظ',
+      confirmed: 'تم حفظ كل شيء.',
+      queued: 'سيكتمل ذلك عند عودة الاتصال.',
+    },
+  },
+);
