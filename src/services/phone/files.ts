@@ -58,11 +58,13 @@ async function downloadFile(request: DownloadRequest): Promise<LocalFile> {
   const { url, headers, name, mimeType, onProgress, signal } = request;
   const file = allocateTemporaryFile(name);
   try {
-    await File.downloadFileAsync(url, file, {
+    // On Android, a task tolerates 60 s without data and `File.downloadFileAsync` only 10 s.
+    await File.createDownloadTask(url, file, {
       headers,
       signal,
+      sessionType: 'foreground',
       onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-    });
+    }).downloadAsync();
   } catch (error) {
     // Android leaves a partial file after a failed or cancelled download.
     file.parentDirectory.delete();
