@@ -65,6 +65,6 @@ defineCaptures('accountant on Free', async ({ page, language, t, capture }) => {
   await page.goBack();
   await page.context().setOffline(true);
   await pressButton(t('accountant.archive.title'));
-  await page.getByText(t('accountant.download.offline')).waitFor();
+  await page.getByText(t('accountant.download.offline'), { exact: true }).waitFor();
   await capture('accountant-offline');
 });

@@ -72,3 +72,8 @@ export const translators: Record<Language, Translator> = {
   en: createTranslator('en'),
   ar: createTranslator('ar'),
 };
+
+/** A message in both languages, for a printed label. */
+export function getBilingualLabel(key: MessageKey): Record<Language, string> {
+  return { en: translators.en.t(key), ar: translators.ar.t(key) };
+}

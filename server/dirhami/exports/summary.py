@@ -26,7 +26,7 @@ COUNTED_MODELS = {
 }
 # Typical compressed sizes: of a ZIP without records, and of one record.
 EMPTY_ZIP_BYTES = {ExportKind.ARCHIVE: 2_000, ExportKind.ACCOUNTANT: 12_000}
-RECORD_BYTES = {ExportKind.ARCHIVE: 100, ExportKind.ACCOUNTANT: 150}
+RECORD_BYTES = {ExportKind.ARCHIVE: 100, ExportKind.ACCOUNTANT: 70}
 
 
 async def summarize_export(session: AsyncSession, request: ExportRequest) -> ExportSummary:

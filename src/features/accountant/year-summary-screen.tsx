@@ -8,7 +8,7 @@ import { Screen } from '@/components/layout/screen';
 import { RowCard } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import type { Label, Report } from '@/documents';
+import type { Report } from '@/documents';
 import {
   buildProfitAndLossReport,
   ExportButton,
@@ -17,7 +17,8 @@ import {
   useProfitAndLoss,
 } from '@/features/reports';
 import { ServerData } from '@/features/sync-status';
-import { type MessageKey, translators, useTranslation } from '@/i18n';
+import { useTranslation } from '@/i18n';
+import { getBilingualLabel } from '@/i18n/translator';
 import { useBusiness, useRefresh, useToday } from '@/sync';
 
 import { buildMonthStart, listFinancialYears } from './financial-year';
@@ -120,15 +121,11 @@ function OptionListRow({ title, sheetTitle = title, ...choice }: OptionListRowPr
   );
 }
 
-function getLabel(key: MessageKey): Label {
-  return { en: translators.en.t(key), ar: translators.ar.t(key) };
-}
-
 function buildYearReport(figures: ProfitAndLoss, business: Business): Report {
   const report = buildProfitAndLossReport(figures, business);
   return {
     ...report,
-    title: getLabel('accountant.year.pdfTitle'),
-    footnotes: [...(report.footnotes ?? []), getLabel('accountant.year.disclaimer')],
+    title: getBilingualLabel('accountant.year.pdfTitle'),
+    footnotes: [...(report.footnotes ?? []), getBilingualLabel('accountant.year.disclaimer')],
   };
 }

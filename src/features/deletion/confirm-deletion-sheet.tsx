@@ -34,32 +34,17 @@ export function ConfirmDeletionSheet({ onClose }: { onClose(): void }): ReactNod
       // The request cannot be taken back, so the sheet stays until it has an outcome.
       onClose={() => !deletion.isPending && onClose()}
       footer={
-        <>
-          <Button
-            variant="danger"
-            label={t('deletion.confirm.action')}
-            isDisabled={!isConfirmationWord(typedText)}
-            isBusy={deletion.isPending}
-            onPress={() => deletion.mutate()}
-          />
-          <Button
-            variant="secondary"
-            label={t('deletion.confirm.cancel')}
-            isDisabled={deletion.isPending}
-            onPress={onClose}
-          />
-        </>
+        <Button
+          variant="danger"
+          label={t('deletion.confirm.action')}
+          isDisabled={!isConfirmationWord(typedText)}
+          isBusy={deletion.isPending}
+          onPress={() => deletion.mutate()}
+        />
       }
     >
       {deletion.error && <Notice tone="danger" message={describeError(deletion.error, t)} />}
       <Text color="muted">{t('deletion.confirm.message', { email: email ?? '' })}</Text>
-      {unsyncedCount > 0 && (
-        <Notice
-          tone="danger"
-          title={t('deletion.unsynced', { count: unsyncedCount })}
-          message={t('deletion.unsyncedDetail')}
-        />
-      )}
       <View className="gap-1.5">
         <Text aria-hidden variant="secondary" weight="medium">
           {label}
@@ -74,6 +59,13 @@ export function ConfirmDeletionSheet({ onClose }: { onClose(): void }): ReactNod
           onChangeText={setTypedText}
         />
       </View>
+      {unsyncedCount > 0 && (
+        <Notice
+          tone="danger"
+          title={t('deletion.unsynced', { count: unsyncedCount })}
+          message={t('deletion.unsyncedDetail')}
+        />
+      )}
     </Sheet>
   );
 }

@@ -33,14 +33,13 @@ export const deletion = defineMessages(
       word: 'DELETE',
       label: 'Type %{word} to confirm',
       action: 'Delete my account',
-      cancel: 'Keep my account',
     },
     done: 'You are signed out. Your data will be erased within 30 days.',
     restore: {
       title: 'This account is being deleted',
       subtitle: 'You asked to delete %{email}. Its records have not been erased yet.',
       requestedOn: 'Deletion requested',
-      erasedOn: 'Erased on',
+      erasedOn: 'Will be erased on',
       detail: 'Restoring cancels the deletion and brings back your records as you left them.',
       action: 'Restore my account',
       decline: 'Go on with deletion',
@@ -80,7 +79,6 @@ export const deletion = defineMessages(
       word: 'حذف',
       label: 'اكتب «%{word}» للتأكيد',
       action: 'احذف حسابي',
-      cancel: 'الإبقاء على حسابي',
     },
     done: 'تم تسجيل خروجك، وستُمحى بياناتك خلال 30 يومًا.',
     restore: {
