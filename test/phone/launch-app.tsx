@@ -20,6 +20,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// expo-router installs Reanimated's own mock, which lacks this hook.
+jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
+
 configure({ asyncUtilTimeout: 30_000 });
 
 /** jest-expo replaces the network globals with mocks. The outer realm still has Node's. */
@@ -48,6 +51,8 @@ export function launchApp(services: Services) {
   renderRouter('./src/app', { wrapper: Wrapper });
   // renderRouter installs fake timers, which would stall real requests.
   jest.useRealTimers();
+  // Real responses arrive at any time, so their updates cannot be wrapped in act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 }
 
 export async function pressButton(name: string | RegExp) {
