@@ -150,3 +150,39 @@ test('the sheet of a paid sale sends the invoice and the receipt', async ({ page
   expect(firstMessage.fileName).toBe('INV-00001.pdf');
   expect(secondMessage.fileName).toBe('RCT-00001.pdf');
 });
+
+test('a link sets the filter of the mounted list', async ({ page, account }) => {
+  await account.issueInvoice();
+  await signIn(page, account.email);
+  await page.getByRole('tab', { name: 'Invoices' }).click();
+  await page.getByRole('radio', { name: 'Draft 0' }).click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+
+  await getButton(page, /^Outstanding/).click();
+
+  await expect(page.getByRole('radio', { name: 'Unpaid 1' })).toBeChecked();
+});
+
+test('cancelling the queued issue of a duplicate keeps its draft', async ({
+  page,
+  context,
+  account,
+}) => {
+  await account.issueInvoice();
+  await signIn(page, account.email);
+  await openInvoice(page);
+  await selectInvoiceAction(page, 'Duplicate');
+  await context.setOffline(true);
+  await getButton(page, 'Issue invoice').click();
+  await getButton(page, 'Confirm and issue').click();
+  await expect(getVisibleText(page, 'Will issue when online')).toBeVisible();
+  await expect(getButton(page, 'Share via WhatsApp')).toBeHidden();
+
+  await getButton(page, 'Cancel').click();
+  await expect(getButton(page, 'Edit draft')).toBeVisible();
+  await context.setOffline(false);
+
+  await expect
+    .poll(async () => (await account.sendRequest('GET', '/changes')).invoices)
+    .toMatchObject([{ number: 'INV-00001' }, { number: null, totalFils: 21000 }]);
+});

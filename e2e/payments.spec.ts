@@ -48,15 +48,13 @@ test('check 5: a payment above the balance is rejected', async ({ page, account 
   expect((await account.sendRequest('GET', '/changes')).payments).toHaveLength(1);
 });
 
-test('a payment for a picked invoice ends on that invoice', async ({ page, account }) => {
+test('a payment recorded from Home ends on its invoice', async ({ page, account }) => {
   await account.issueInvoice();
   await account.issueInvoice();
   await signIn(page, account.email);
-  await page.getByRole('tab', { name: 'Invoices' }).click();
-  await getButton(page, 'Receipts').click();
 
   await getButton(page, 'Record payment').click();
-  await getButton(page, /INV-00002/).click();
+  await getButton(page, /INV-00002.*Due/).click();
   await page.getByRole('radio', { name: 'Cheque' }).click();
   await getButton(page, 'Save and create receipt').click();
 
@@ -89,9 +87,10 @@ test('an offline payment can be cancelled', async ({ page, context, account }) =
   await account.issueInvoice();
   await signIn(page, account.email);
   await openInvoice(page);
+  await getVisibleText(page, 'First shared').scrollIntoViewIfNeeded();
   await context.setOffline(true);
   await recordPayment(page, '50');
-  await expect(getVisibleText(page, 'Will record when online')).toBeVisible();
+  await expect(getVisibleText(page, 'Will record when online')).toBeInViewport();
 
   await getButton(page, 'Cancel').click();
   await expect(getVisibleText(page, 'Will record when online')).toBeHidden();

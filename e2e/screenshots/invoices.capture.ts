@@ -21,6 +21,7 @@ defineCaptures('invoice list', async ({ page, language, t, capture }) => {
 
   await selectFilter(t('common.invoiceStatus.partially_paid'));
   await openFirstRow('INV-');
+  await page.frameLocator('iframe').getByText('INV-').first().waitFor();
   await capture('invoice');
 
   await page.getByText(t('invoices.details.firstShared')).scrollIntoViewIfNeeded();
@@ -79,4 +80,19 @@ defineCaptures('invoice states', async ({ page, language, t, capture }) => {
   await page.context().setOffline(false);
   await page.getByText(t('invoices.queued.void')).waitFor({ state: 'hidden' });
   await capture('invoice-void');
+
+  await getButton(page, t('common.moreActions')).click();
+  await getSheet(page)
+    .getByRole('button', { name: t('invoices.duplicateHint') })
+    .click();
+  await page.context().setOffline(true);
+  await getButton(page, t('editor.issue')).click();
+  await getButton(page, t('editor.confirm.action')).click();
+  await page.getByText(t('invoices.queued.issueMessage')).waitFor();
+  await capture('invoice-issue-queued');
+
+  await getButton(page, t('common.back')).click();
+  await getButton(page, t('common.back')).click();
+  await page.getByRole('tab', { name: t('common.tabs.invoices') }).click();
+  await capture('invoices-offline');
 });
