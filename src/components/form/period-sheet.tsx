@@ -87,10 +87,10 @@ function CustomRangeForm({ initialPeriod, onSubmit }: CustomRangeFormProps): Rea
   });
   return (
     <>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {(['startDate', 'endDate'] as const).map((name) => (
           <form.AppField key={name} name={name}>
-            {(field) => <field.DateField label={t(`periods.${name}`)} className="flex-1" />}
+            {(field) => <field.DateField label={t(`periods.${name}`)} className="grow basis-40" />}
           </form.AppField>
         ))}
       </View>

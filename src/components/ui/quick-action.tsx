@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -9,6 +9,8 @@ import { useSingleSubmit } from './use-single-submit';
 
 /** Up to four labels share 320 points, so they grow less than other text. */
 const MAX_LABEL_SCALE = 1.15;
+/** Below this width, in points at normal text size, a label takes the smaller size. */
+const COMPACT_SCREEN_WIDTH = 350;
 
 interface QuickActionProps {
   icon: IconName;
@@ -26,6 +28,7 @@ export function QuickAction({
   isDisabled = false,
   onPress,
 }: QuickActionProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   const { submit } = useSingleSubmit(onPress);
   return (
     <Touchable
@@ -43,7 +46,7 @@ export function QuickAction({
         <Icon name={icon} size={24} color={isPrimary ? 'on-primary' : 'primary'} />
       </View>
       <Text
-        variant="secondary"
+        variant={width / fontScale < COMPACT_SCREEN_WIDTH ? 'caption' : 'secondary'}
         weight="medium"
         align="center"
         maxFontSizeMultiplier={MAX_LABEL_SCALE}

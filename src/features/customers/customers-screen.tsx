@@ -131,6 +131,8 @@ function CustomerRow({ customer, receivable }: CustomerRowProps): ReactNode {
   return (
     <ContactRow
       contact={customer}
+      amountFils={0}
+      amountColor="muted"
       badge={customer.sync && <SyncBadge sync={customer.sync} />}
       onPress={() => router.push(`/customers/${customer.id}`)}
     />

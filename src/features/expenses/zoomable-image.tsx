@@ -15,11 +15,15 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
   const viewport = useSharedValue({ width: 0, height: 0 });
   const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    const current = transform.get();
-    const focalPoint = { x: focalX, y: focalY };
-    transform.set(scaleTransform(current, current.scale * scaleChange, focalPoint, viewport.get()));
-  });
+  const pinch = Gesture.Pinch()
+    .withTestId('pinch')
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const current = transform.get();
+      const focalPoint = { x: focalX, y: focalY };
+      transform.set(
+        scaleTransform(current, current.scale * scaleChange, focalPoint, viewport.get()),
+      );
+    });
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
@@ -45,11 +49,12 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
     <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden' }}>
       <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
         <Animated.View
+          testID="zoom-viewport"
           collapsable={false}
           style={FILL_STYLE}
           onLayout={({ nativeEvent: { layout } }) => viewport.set(layout)}
         >
-          <Animated.View style={[FILL_STYLE, animatedStyle]}>
+          <Animated.View testID="zoomed-content" style={[FILL_STYLE, animatedStyle]}>
             <Image
               accessible
               accessibilityLabel={label}

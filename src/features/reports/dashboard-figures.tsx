@@ -50,7 +50,7 @@ export function DashboardFigures(): ReactNode {
   const tileWidth = isStacked ? rowWidth : (rowWidth - TILE_GAP) / 2;
   return (
     <View className="gap-3">
-      <DataAgeNotice query={query} />
+      <DataAgeNotice isCompact query={query} />
       <View className={isStacked ? 'flex-col' : 'flex-row'} style={{ gap: TILE_GAP }}>
         {TILE_FIGURES.map((figure) => (
           <MonthTile key={figure} figure={figure} month={data?.month} width={tileWidth} />

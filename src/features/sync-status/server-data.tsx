@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ErrorState } from '@/components/data/error-state';
 import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { useTranslation } from '@/i18n';
 import { NetworkError, type ServerQueryResult, useSyncStatus } from '@/sync';
 
@@ -24,13 +25,23 @@ export function ServerData<Data>({ query, skeleton, children }: ServerDataProps<
   );
 }
 
+interface DataAgeNoticeProps {
+  query: ServerQueryResult<unknown>;
+  /** A caption, for a screen that already shows `SyncBanner`. */
+  isCompact?: boolean;
+}
+
 /** Says how old a stored result is, for as long as it cannot be refreshed. */
-export function DataAgeNotice({ query }: { query: ServerQueryResult<unknown> }): ReactNode {
+export function DataAgeNotice({ query, isCompact = false }: DataAgeNoticeProps): ReactNode {
   const { t, formatAge } = useTranslation();
   const isOffline = !useSyncStatus().isOnline || query.error instanceof NetworkError;
   if (query.updatedAt === null || (!isOffline && !query.error)) return null;
   const messageKey = isOffline ? 'syncStatus.dataAge' : 'syncStatus.staleData';
+  const message = t(messageKey, { time: formatAge(query.updatedAt) });
+  if (!isCompact) return <Notice icon="time-outline" message={message} />;
   return (
-    <Notice icon="time-outline" message={t(messageKey, { time: formatAge(query.updatedAt) })} />
+    <Text variant="caption" color="muted">
+      {message}
+    </Text>
   );
 }

@@ -19,7 +19,7 @@ export const home = defineMessages(
     },
   },
   {
-    trn: 'رقم التسجيل الضريبي %{trn}',
+    trn: 'الرقم الضريبي %{trn}',
     settings: 'الإعدادات',
     outstanding: 'المبالغ المستحقة',
     overdue: {
