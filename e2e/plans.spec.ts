@@ -139,3 +139,12 @@ test('keeps the limits when past due, and has the Free ones when cancelled', asy
   await expect(getVisibleText(page, 'Your Standard plan was cancelled')).toBeVisible();
   await expect(getVisibleText(page, '0 of 10')).toBeVisible();
 });
+
+test('restores the plan that the account owns', async ({ page, account }) => {
+  await account.setPlan('pro');
+  await openPage(page, account, '/plan');
+
+  await getButton(page, 'Restore purchase').click();
+
+  await expect(getVisibleText(page, 'Your Pro plan is on this phone.')).toBeVisible();
+});

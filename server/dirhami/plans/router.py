@@ -2,6 +2,8 @@ from fastapi import APIRouter
 
 from dirhami.domain.plan_limits import PLAN_TERMS
 from dirhami.plans import service, upgrade_requests
+from dirhami.plans.enums import PlanFeature
+from dirhami.plans.limits import require_feature
 from dirhami.plans.schemas import Entitlement, Plan, UpgradeRequestInput
 from dirhami.web.dependencies import Context, UserId
 
@@ -17,6 +19,13 @@ async def list_plans(_: UserId) -> list[Plan]:
 async def get_entitlement(context: Context, user_id: UserId) -> Entitlement:
     async with context.database.read_snapshot() as session:
         return await service.get_entitlement(session, user_id, context.get_today())
+
+
+@router.get("/features/{feature}", operation_id="plan.checkFeature", status_code=204)
+async def check_feature(feature: PlanFeature, context: Context, user_id: UserId) -> None:
+    """Responds with LIMIT unless the plan includes feature. For features that run on the phone."""
+    async with context.database.read() as session:
+        await require_feature(session, user_id, feature)
 
 
 @router.put("/upgrade-request", operation_id="plan.requestUpgrade")

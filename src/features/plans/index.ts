@@ -1,4 +1,4 @@
 export { PastDueNotice, UsageNotice } from './notices';
 export { PlanScreen } from './plan-screen';
-export { usePlanFeature } from './use-entitlement';
+export { usePlanFeature } from './use-plan-feature';
 export { useLimitedEnqueue } from './use-limited-enqueue';

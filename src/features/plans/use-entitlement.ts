@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { Entitlement, PlanFeature } from '@/api/schema';
+import type { Entitlement } from '@/api/schema';
 import { useServices } from '@/services/context';
 import { type ServerQueryResult, useServerQuery } from '@/sync';
 
@@ -13,10 +13,4 @@ export function useEntitlement(): ServerQueryResult<Entitlement> {
 
 export function openPlan(kind?: LimitKind): void {
   router.push(kind ? `/plan?limit=${kind}` : '/plan');
-}
-
-/** `isIncluded` is false until the plan is known. */
-export function usePlanFeature(feature: PlanFeature): { isIncluded: boolean; openPlan(): void } {
-  const features = useEntitlement().data?.effectivePlan.features ?? [];
-  return { isIncluded: features.includes(feature), openPlan: () => openPlan(feature) };
 }

@@ -9,10 +9,11 @@ import { useTranslation } from '@/i18n';
 /** Shares a report as a PDF, or opens Plan. `buildReport` is undefined until the figures load. */
 export function ExportButton({ buildReport }: { buildReport?(): Report }): ReactNode {
   const { t } = useTranslation();
-  const { isIncluded, openPlan } = usePlanFeature('reportExport');
+  const { checkIncluded, openPlan } = usePlanFeature('reportExport');
   const exportPdf = useExportPdf();
 
-  function exportReport(report: Report): Promise<void> {
+  async function exportReport(report: Report): Promise<void> {
+    if (!(await checkIncluded())) return openPlan();
     const { startDate, endDate } = report.period;
     return exportPdf({
       title: `${report.title.en} ${startDate ? `${startDate} to ${endDate}` : endDate}`,
@@ -26,7 +27,7 @@ export function ExportButton({ buildReport }: { buildReport?(): Report }): React
       icon="share-outline"
       label={t('reports.exportPdf')}
       isDisabled={!buildReport}
-      onPress={() => (isIncluded && buildReport ? exportReport(buildReport()) : openPlan())}
+      onPress={() => buildReport && exportReport(buildReport())}
     />
   );
 }
