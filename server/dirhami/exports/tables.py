@@ -1,4 +1,4 @@
-"""The accountant's tables. The sum of an amount column equals the figure in the reports.
+"""The accountant's tables. Summing an amount column must count only the documents that stand.
 
 Drafts, void invoices and reversed receipts therefore have zero there, and their own amount in a
 separate column. Credit notes are negative.
