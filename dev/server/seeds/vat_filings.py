@@ -11,7 +11,7 @@ from dirhami.domain.periods import (
     get_next_vat_period,
     get_vat_period,
 )
-from dirhami.vat_returns.boxes import calculate_figures
+from dirhami.vat_returns.boxes import calculate_boxes
 from dirhami.vat_returns.filing import file_return, get_fileable_scope
 from dirhami.vat_returns.schemas import FilingInput
 from dirhami.writes.write import Write
@@ -29,13 +29,13 @@ def schedule_filings(seeder: Seeder, cycle: VatCycle | None, first_document_age_
 
 async def file_period(write: Write, period: Period) -> None:
     scope = await get_fileable_scope(write, period)
-    figures = await calculate_figures(write.session, scope.match_documents)
+    boxes = await calculate_boxes(write.session, scope)
     body = FilingInput.model_validate(
         {
             "id": uuid4(),
             "start_date": period.start_date,
             "end_date": period.end_date,
-            "expected_boxes": [dict(box) for box in figures.boxes],
+            "expected_boxes": [dict(box) for box in boxes],
         }
     )
     await file_return(write, body)

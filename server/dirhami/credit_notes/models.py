@@ -42,6 +42,7 @@ class CreditNoteRow(SaleAmounts, RecordRow):
                 "total_fils",
                 "vat_registered",
                 *VAT_RETURN_COLUMN_NAMES,
+                "vat_return_id",
             ],
         ),
     )

@@ -15,7 +15,6 @@ VAT_RETURN_COLUMN_NAMES = [
     "zero_net_fils",
     "exempt_net_fils",
     "vat_fils",
-    "vat_return_id",
 ]
 
 

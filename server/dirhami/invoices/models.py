@@ -51,6 +51,7 @@ class InvoiceRow(SaleAmounts, RecordRow):
         Index(
             "ix_invoices_vat_return_totals",
             "user_id",
+            "vat_return_id",
             "tax_point_date",
             postgresql_include=["issue_date", *VAT_RETURN_COLUMN_NAMES],
             postgresql_where=text(f"{IS_REPORTABLE} AND vat_registered"),

@@ -6,7 +6,7 @@ from sqlalchemy import func, select, update
 
 from dirhami.domain.periods import Period
 from dirhami.errors import ConflictError, ErrorCode
-from dirhami.vat_returns.boxes import calculate_figures
+from dirhami.vat_returns.boxes import calculate_boxes
 from dirhami.vat_returns.models import VatReturnRow
 from dirhami.vat_returns.periods import list_unfiled_periods
 from dirhami.vat_returns.schemas import FilingInput, VatReturnBox
@@ -17,7 +17,7 @@ from dirhami.writes.write import Write
 async def file_return(write: Write, body: FilingInput) -> None:
     await write.check_id_unused(VatReturnRow, body.id)
     scope = await get_fileable_scope(write, Period(body.start_date, body.end_date))
-    boxes = (await calculate_figures(write.session, scope.match_documents)).boxes
+    boxes = await calculate_boxes(write.session, scope)
     if boxes != [VatReturnBox.model_validate(box) for box in body.expected_boxes]:
         raise ConflictError(
             ErrorCode.VAT_RETURN_CHANGED, "the return's boxes differ from expected_boxes"

@@ -40,9 +40,10 @@ class Source:
         """What a document adds to box 14."""
         return self.summary.amounts_fils[ReportFigureName.NET_PAYABLE]
 
-    def match_unfiled(self, user_id: UUID) -> ColumnElement[bool]:
+    def match_linked(self, user_id: UUID, vat_return_id: UUID | None) -> ColumnElement[bool]:
+        """A vat_return_id of None matches the documents that are in no filed return."""
         model = self.model
-        return and_(model.user_id == user_id, self.is_counted, model.vat_return_id.is_(None))
+        return and_(model.user_id == user_id, self.is_counted, model.vat_return_id == vat_return_id)
 
 
 INVOICES = Source(
@@ -73,11 +74,10 @@ class Scope:
     follows_filing: bool = False
 
     def match_documents(self, source: Source) -> ColumnElement[bool]:
-        model = source.model
         if self.filing is not None:
-            return and_(model.user_id == self.user_id, model.vat_return_id == self.filing.id)
+            return source.match_linked(self.user_id, self.filing.id)
         is_due = and_(
-            source.match_unfiled(self.user_id), source.return_date <= self.period.end_date
+            source.match_linked(self.user_id, None), source.return_date <= self.period.end_date
         )
         # The return after the latest filing also takes whatever the filed returns missed.
         if self.follows_filing:

@@ -449,7 +449,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_invoices_vat_return_totals",
         "invoices",
-        ["user_id", "tax_point_date"],
+        ["user_id", "vat_return_id", "tax_point_date"],
         unique=False,
         postgresql_include=[
             "issue_date",
@@ -458,7 +458,6 @@ def upgrade() -> None:
             "zero_net_fils",
             "exempt_net_fils",
             "vat_fils",
-            "vat_return_id",
         ],
         postgresql_where=sa.text("issued_at IS NOT NULL AND voided_at IS NULL AND vat_registered"),
     )
