@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { translators } from '@/i18n/translator';
-import { TestAccount } from '@test/test-account';
+import { TEST_BUSINESS, type TestAccount } from '@test/test-account';
 
-import { test as baseTest, expect, getApiUrl, getVisibleText, signIn } from './support/fixtures';
+import { test as baseTest, expect, getVisibleText, signIn } from './support/fixtures';
 import { addExpense, fileReturn, getQuarter, issueSale } from './support/vat-returns';
 
 const LAST_QUARTER = getQuarter(-1);
@@ -11,11 +11,11 @@ const LAST_QUARTER_NAME = translators.en.formatPeriod(LAST_QUARTER);
 
 /** An owner with a cycle, and one sale of AED 1,234.50 in the last quarter. */
 const test = baseTest.extend<{ owner: TestAccount }>({
-  // Playwright reads a fixture's dependencies from this pattern, so it must be present.
-  owner: async ({}, provide) => {
-    const owner = await TestAccount.create(getApiUrl(), { vatCycle: 'quarterly_january' });
-    await issueSale(owner, LAST_QUARTER.startDate, 123450);
-    await provide(owner);
+  owner: async ({ account }, provide) => {
+    const business = { ...TEST_BUSINESS, vatCycle: 'quarterly_january' };
+    await account.sendRequest('PUT', '/business', business);
+    await issueSale(account, LAST_QUARTER.startDate, 123450);
+    await provide(account);
   },
 });
 
@@ -107,7 +107,7 @@ test('a late entry is listed separately and leads to its fix', async ({ page, ow
 test('the PDF leads a Free account to Plan', async ({ page, owner }) => {
   await openReturnFromHome(page, owner);
 
-  await getButton(page, 'Export PDF').click();
+  await getButton(page, 'Export as PDF').click();
 
   await expect(page).toHaveURL(/\/plan\?limit=reportExport/);
 });
@@ -116,7 +116,7 @@ test('the PDF of a Standard account has the boxes in both languages', async ({ p
   await owner.setPlan('standard');
   await openReturnFromHome(page, owner);
 
-  await getButton(page, 'Export PDF').click();
+  await getButton(page, 'Export as PDF').click();
 
   const readHtml = () => page.evaluate(() => window.dirhamiSharedMessages[0]?.html ?? '');
   await expect.poll(readHtml).toContain('1,234.50');

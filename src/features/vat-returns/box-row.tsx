@@ -69,21 +69,20 @@ interface BoxLabelProps {
 
 function BoxLabel({ code, isEmpty, children }: BoxLabelProps): ReactNode {
   const { t, language } = useTranslation();
-  const { label } = BOX_LAYOUTS[code];
-  const name = label[language];
+  const { label, shortLabel = label } = BOX_LAYOUTS[code];
   return (
     <>
       <Tile text={code} size={36} tone={isEmpty ? 'neutral' : 'vat'} />
       <View className="flex-1 items-start">
         <Text
-          aria-label={`${t('vatReturn.boxTitle', { code })}, ${name}`}
+          aria-label={`${t('vatReturn.boxTitle', { code })}, ${label[language]}`}
           variant="secondary"
           weight={isEmpty ? 'regular' : 'semibold'}
         >
-          {name}
+          {shortLabel[language]}
         </Text>
         <Text variant="caption" color="muted">
-          {language === 'ar' ? label.en : label.ar}
+          {language === 'ar' ? shortLabel.en : shortLabel.ar}
         </Text>
         {Boolean(children) && <View className="mt-1 flex-row">{children}</View>}
       </View>

@@ -37,7 +37,7 @@ interface ReconciliationProps {
 }
 
 function Reconciliation({ period, differences }: ReconciliationProps): ReactNode {
-  const { t, joinParts } = useTranslation();
+  const { t } = useTranslation();
   const { summaryNetPayableFils, groups } = differences;
   if (groups.length === 0)
     return (
@@ -46,13 +46,10 @@ function Reconciliation({ period, differences }: ReconciliationProps): ReactNode
   return (
     <Card className="px-4 py-2">
       <DetailRow label={t('vatReturn.differences.summary')} amountFils={summaryNetPayableFils} />
-      {groups.map(({ reason, documentCount, totalFils }) => (
+      {groups.map(({ reason, totalFils }) => (
         <DetailRow
           key={reason}
-          label={joinParts(
-            t(`vatReturn.differences.${reason}.title`),
-            t('reports.documentCount', { count: documentCount }),
-          )}
+          label={t(`vatReturn.differences.${reason}.title`)}
           amountFils={totalFils}
           onPress={() => openDifference(period, reason)}
         />

@@ -4,6 +4,8 @@ import { formatEditableAmount } from '@/domain/money';
 
 export interface BoxLayout {
   label: Label;
+  /** Replaces `label` in a row under the heading `STANDARD_RATED_LABEL`. */
+  shortLabel?: Label;
   /** The figures that the form asks for. A box that the app does not record has none. */
   columns: readonly BoxColumn[];
   isTotal?: boolean;
@@ -11,13 +13,19 @@ export interface BoxLayout {
 
 const BOTH_COLUMNS = ['amount', 'vat'] as const;
 
+export const STANDARD_RATED_LABEL: Label = {
+  en: 'Standard-rated supplies',
+  ar: 'التوريدات الخاضعة للنسبة الأساسية',
+};
+
 function defineEmirateBox(emirate: Emirate): BoxLayout {
-  const { en, ar } = EMIRATE_LABELS[emirate];
+  const shortLabel = EMIRATE_LABELS[emirate];
   return {
     label: {
-      en: `Standard-rated supplies in ${en}`,
-      ar: `التوريدات الخاضعة للنسبة الأساسية في ${ar}`,
+      en: `${STANDARD_RATED_LABEL.en} in ${shortLabel.en}`,
+      ar: `${STANDARD_RATED_LABEL.ar} في ${shortLabel.ar}`,
     },
+    shortLabel,
     columns: BOTH_COLUMNS,
   };
 }

@@ -59,7 +59,6 @@ export function VatPeriodsScreen(): ReactNode {
           message={t('vatReturn.notRegistered.message')}
           action={{
             label: t('vatReturn.notRegistered.action'),
-            variant: 'secondary',
             onPress: () => router.push('/settings/business/edit'),
           }}
         />

@@ -41,7 +41,7 @@ export function ReturnSummary({ report, oldestUnfiled }: ReturnSummaryProps): Re
             <DetailRow label={t('vatReturn.filedOn')} value={formatDate(getFilingDate(filedAt))} />
           )}
           <DetailRow
-            label={t('vatReturn.dueDate')}
+            label={t(filedAt === null ? 'vatReturn.dueDate' : 'vatReturn.paymentDate')}
             value={formatDate(report.dueDate)}
             color={status === 'late' ? 'danger' : undefined}
           />

@@ -37,6 +37,7 @@ export const vatReturn = defineMessages(
       monthly: 'A return for every month',
     },
     dueDate: 'File and pay by',
+    paymentDate: 'Payment deadline',
     filedOn: 'Marked as filed',
     openNotice: 'This period runs until %{date}, so its figures can still change.',
     earlierNotice: 'Returns are filed in order, and %{period} comes first.',
@@ -86,10 +87,10 @@ export const vatReturn = defineMessages(
     },
     late: {
       title: 'From earlier periods',
-      hint: 'Entered after their return was filed, so counted in this one.',
-      disclosureTitle: 'Check before you file',
+      hint: 'Entered after an earlier return was filed, so counted here.',
+      disclosureTitle: 'Voluntary disclosure',
       disclosure:
-        'These carry more than AED 10,000 of VAT. To correct a return by more than that, the FTA requires a voluntary disclosure. Ask your accountant.',
+        'Documents from earlier periods carry more than AED 10,000 of VAT. To correct a return by more than that, the FTA requires a voluntary disclosure. Ask your accountant.',
     },
     differences: {
       title: 'Compared with the VAT summary',
@@ -170,6 +171,7 @@ export const vatReturn = defineMessages(
       monthly: 'إقرار عن كل شهر',
     },
     dueDate: 'آخر موعد للتقديم والدفع',
+    paymentDate: 'آخر موعد للدفع',
     filedOn: 'سُجّل تقديمه',
     openNotice: 'تستمر هذه الفترة حتى %{date}، وقد تتغيّر أرقامها.',
     earlierNotice: 'تُقدَّم الإقرارات بالترتيب، فابدأ بإقرار %{period}.',
@@ -241,9 +243,9 @@ export const vatReturn = defineMessages(
     late: {
       title: 'من فترات سابقة',
       hint: 'أُدخلت بعد تقديم إقرارها، فاحتُسبت في هذا الإقرار.',
-      disclosureTitle: 'تحقّق قبل التقديم',
+      disclosureTitle: 'تصريح طوعي',
       disclosure:
-        'تتجاوز ضريبة هذه المستندات 10,000 درهم. تشترط الهيئة تصريحًا طوعيًا لتصحيح إقرار بأكثر من ذلك. استشر محاسبك.',
+        'تتجاوز ضريبة مستندات الفترات السابقة 10,000 درهم. تشترط الهيئة تصريحًا طوعيًا لتصحيح إقرار بأكثر من ذلك. استشر محاسبك.',
     },
     differences: {
       title: 'مقارنة بملخص الضريبة',
