@@ -15,10 +15,6 @@ from dirhami.domain.trn import TRN_LENGTH, is_valid_trn, normalize_trn
 
 MIN_DATE = date(2000, 1, 1)
 MAX_DATE = date(2099, 12, 31)
-MAX_EMAIL_LENGTH = 254
-MAX_PREFIX_LENGTH = 20
-MAX_PAYMENT_TERMS_DAYS = 365
-MAX_SEQUENCE_NUMBER = 999_999_999
 TEMPLATE_COUNT = 6
 
 DATE_PATTERN = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
@@ -37,7 +33,11 @@ def convert_blank_to_none(value: object) -> object:
 
 
 def parse_email(text: str) -> str:
-    return validate_email(text, check_deliverability=False).normalized
+    email = validate_email(text, check_deliverability=False).normalized
+    # A mail header would decode an RFC 2047 encoded word, such as =?utf-8?q?a?=, to other text.
+    if "=?" in email:
+        raise ValueError("email must not contain =?")
+    return email
 
 
 def parse_trn(text: str) -> str:
@@ -84,8 +84,10 @@ DraftDescription = Annotated[
     str, constrain_text(limits.MAX_DESCRIPTION_LENGTH, min_length=0), WITHOUT_NUL
 ]
 Notes = Annotated[str, constrain_text(limits.MAX_NOTES_LENGTH), WITHOUT_NUL]
-InvoicePrefix = Annotated[str, constrain_text(MAX_PREFIX_LENGTH), Field(pattern=r"^[\w/-]+$")]
-Email = Annotated[str, constrain_text(MAX_EMAIL_LENGTH), AfterValidator(parse_email)]
+InvoicePrefix = Annotated[
+    str, constrain_text(limits.MAX_PREFIX_LENGTH), Field(pattern=r"^[\w/-]+$")
+]
+Email = Annotated[str, constrain_text(limits.MAX_EMAIL_LENGTH), AfterValidator(parse_email)]
 SignInCode = Annotated[Name, AfterValidator(normalize_identifier)]
 Phone = Annotated[Name, AfterValidator(normalize_digits)]
 Trn = Annotated[Name, AfterValidator(parse_trn)]
@@ -105,8 +107,8 @@ OptionalMediaPath = Annotated[MediaPath | None, BLANK_AS_NONE]
 Fils = Annotated[int, Field(strict=True, ge=0, le=limits.MAX_AMOUNT_FILS)]
 PositiveFils = Annotated[int, Field(strict=True, ge=1, le=limits.MAX_AMOUNT_FILS)]
 TemplateId = Annotated[int, Field(strict=True, ge=1, le=TEMPLATE_COUNT)]
-PaymentTermsDays = Annotated[int, Field(strict=True, ge=0, le=MAX_PAYMENT_TERMS_DAYS)]
-SequenceNumber = Annotated[int, Field(strict=True, ge=1, le=MAX_SEQUENCE_NUMBER)]
+PaymentTermsDays = Annotated[int, Field(strict=True, ge=0, le=limits.MAX_PAYMENT_TERMS_DAYS)]
+SequenceNumber = Annotated[int, Field(strict=True, ge=1, le=limits.MAX_SEQUENCE_NUMBER)]
 CalendarDate = Annotated[
     date,
     Field(ge=MIN_DATE, le=MAX_DATE),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { normalizeDigits, removeInvisibleCharacters } from '@/domain/characters';
+import { MAX_EMAIL_LENGTH } from '@/domain/input-limits';
 import { isValidTrn, normalizeTrn } from '@/domain/trn';
 import { parseAmount, parseQuantity } from '@/domain/typed-input';
 import type { Translate } from '@/i18n/translator';
@@ -30,7 +31,8 @@ export function createEmailSchema(t: Translate): FieldSchema<string> {
   return z
     .string()
     .transform((text) => removeInvisibleCharacters(text).trim())
-    .pipe(z.email(t('validation.email')));
+    .pipe(z.email(t('validation.email')))
+    .pipe(createTextSchema(t, MAX_EMAIL_LENGTH));
 }
 
 export function createPhoneSchema(t: Translate): FieldSchema<string> {

@@ -12,15 +12,17 @@ import {
 import { normalizeDigits, removeInvisibleCharacters } from '@/domain/characters';
 import { type Emirate, EMIRATES, VAT_CYCLES, type VatCycle } from '@/domain/enums';
 import { formatIban, isValidIban, normalizeIban } from '@/domain/iban';
-import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/input-limits';
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_PAYMENT_TERMS_DAYS,
+  MAX_PREFIX_LENGTH,
+  MAX_SEQUENCE_NUMBER,
+} from '@/domain/input-limits';
 import type { Translate } from '@/i18n/translator';
 import type { Command, SavedImage } from '@/sync';
 
-// These equal the limits in server/dirhami/fields.py.
-const MAX_EMAIL_LENGTH = 254;
-const MAX_PREFIX_LENGTH = 20;
-const MAX_PAYMENT_TERMS_DAYS = 365;
-const MAX_SEQUENCE_NUMBER = 999_999_999;
 const PREFIX_PATTERN = /^[\p{L}\p{M}\p{Nd}_/-]+$/u;
 
 /** Only a newly picked logo has an `uploadCommand`. */
@@ -145,7 +147,7 @@ export function createBusinessSchema(t: Translate): z.ZodType<Command[], Busines
     tradeNameArabic: optionalName,
     legalName: optionalName,
     phone: allowBlank(createPhoneSchema(t)),
-    email: allowBlank(createEmailSchema(t).pipe(createTextSchema(t, MAX_EMAIL_LENGTH))),
+    email: allowBlank(createEmailSchema(t)),
     invoicePrefix: createPrefixSchema(t),
     firstInvoiceSeq: createSequenceSchema(t),
     defaultTemplate: z.number(),
