@@ -12,7 +12,7 @@ import type { ExpenseCategory } from '@/domain/enums';
 import { sortNewestFirst } from '@/domain/sorting';
 import { SyncBanner } from '@/features/sync-status';
 import { useTranslation } from '@/i18n';
-import { useRecords, useRefresh } from '@/sync';
+import { useBusiness, useRecords, useRefresh } from '@/sync';
 
 import { calculatePaidFils } from './expense-amounts';
 import { getExpenseSearchText, listUsedCategories } from './expense-filters';
@@ -25,6 +25,7 @@ function getExpenseDate(expense: Expense): string {
 export function ExpensesScreen(): ReactNode {
   const { t } = useTranslation();
   const { refresh } = useRefresh();
+  const business = useBusiness();
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<ExpenseCategory | null>(null);
   const expenses = useRecords('expenses');
@@ -50,6 +51,9 @@ export function ExpensesScreen(): ReactNode {
     <ListScreen
       variant="tab"
       title={t('expenses.title')}
+      subtitle={
+        business?.vatRegistered && expenses.length > 0 ? t('expenses.includesVat') : undefined
+      }
       actions={
         <Button
           variant="link"
@@ -68,6 +72,7 @@ export function ExpensesScreen(): ReactNode {
         </>
       }
       listHeader={<SyncBanner />}
+      listKey={category ?? 'all'}
       groups={groups}
       getRowKey={(expense) => expense.id}
       renderRow={(expense) => <ExpenseRow expense={expense} />}

@@ -53,7 +53,13 @@ export function DashboardFigures(): ReactNode {
       <DataAgeNotice isCompact query={query} />
       <View className={isStacked ? 'flex-col' : 'flex-row'} style={{ gap: TILE_GAP }}>
         {TILE_FIGURES.map((figure) => (
-          <MonthTile key={figure} figure={figure} month={data?.month} width={tileWidth} />
+          <MonthTile
+            key={figure}
+            figure={figure}
+            month={data?.month}
+            isVatRegistered={isVatRegistered}
+            width={tileWidth}
+          />
         ))}
       </View>
       {isVatRegistered && !data && <ListSkeleton rowCount={1} />}
@@ -66,27 +72,35 @@ interface MonthTileProps {
   figure: (typeof TILE_FIGURES)[number];
   /** Undefined while loading. */
   month: ProfitTotals | undefined;
+  isVatRegistered: boolean;
   width: number;
 }
 
-function MonthTile({ figure, month, width }: MonthTileProps): ReactNode {
+function MonthTile({ figure, month, isVatRegistered, width }: MonthTileProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Card className="grow">
       <Touchable
         disabled={!month}
         onPress={() => month && router.push(getDrillDownPath(figure, month))}
-        className="grow items-start justify-between gap-0.5 py-3.5 pe-2 ps-4"
+        className="grow items-start justify-between gap-0.5 py-3 pe-2 ps-4"
         style={{ width }}
       >
         <Text variant="secondary" color="muted">
           {t(`reports.dashboard.${figure}`)}
         </Text>
-        {month ? (
-          <Money variant="header" fils={month[`${figure}Fils`]} maxWidth={width - TILE_PADDING} />
-        ) : (
-          <Skeleton className="my-1 h-[18px] w-24" />
-        )}
+        <View className="items-start">
+          {month ? (
+            <Money variant="header" fils={month[`${figure}Fils`]} maxWidth={width - TILE_PADDING} />
+          ) : (
+            <Skeleton className="my-1 h-[18px] w-24" />
+          )}
+          {isVatRegistered && (
+            <Text variant="caption" color="muted">
+              {t('reports.dashboard.excludesVat')}
+            </Text>
+          )}
+        </View>
       </Touchable>
     </Card>
   );

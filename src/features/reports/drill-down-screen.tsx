@@ -9,8 +9,11 @@ import { unwrapResponse, useServerPages } from '@/sync';
 
 import { DocumentListScreen } from './document-list-screen';
 import { type DrillDown, drillDownSchema } from './drill-down';
+import { ExcludedVatNote } from './excluded-vat-note';
 import { describeFigure } from './figure-text';
 import { ReportDocumentRow } from './report-document-row';
+
+const PROFIT_FIGURES: DrillDown['figure'][] = ['sales', 'expenses', 'profit'];
 
 export function DrillDownScreen(): ReactNode {
   const { data: drillDown } = drillDownSchema.safeParse(useLocalSearchParams());
@@ -34,7 +37,9 @@ function FigureDocuments({ drillDown }: { drillDown: DrillDown }): ReactNode {
           label={t(labelKey)}
           amountFils={fils}
           badge={<Badge label={t('reports.documentCount', { count: documentCount })} />}
-        />
+        >
+          {PROFIT_FIGURES.includes(figure) && <ExcludedVatNote />}
+        </FigureCard>
       )}
       renderRow={(document) => <ReportDocumentRow document={document} />}
       emptyState={{

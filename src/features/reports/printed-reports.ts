@@ -1,14 +1,10 @@
 import type { Business, ProfitAndLoss, ReceivablesAgeing, VatSummary } from '@/api/schema';
 import { type Label, LABELS, type Report, type ReportFigure, type Table } from '@/documents';
 import type { Period } from '@/domain/periods';
-import { type MessageKey, translators } from '@/i18n/translator';
+import { getBilingualLabel, type MessageKey, translators } from '@/i18n/translator';
 
 import { type ChartPoint, getProfitPoints, getVatPoints } from './chart-points';
 import { describeFigure, formatShare } from './figure-text';
-
-function getLabel(key: MessageKey): Label {
-  return { en: translators.en.t(key), ar: translators.ar.t(key) };
-}
 
 function getPeriodLabel(period: Period): Label {
   return { en: translators.en.formatPeriod(period), ar: translators.ar.formatPeriod(period) };
@@ -16,7 +12,7 @@ function getPeriodLabel(period: Period): Label {
 
 function buildFigure(...figureAndFils: Parameters<typeof describeFigure>): ReportFigure {
   const { labelKey, fils } = describeFigure(...figureAndFils);
-  return { label: getLabel(labelKey), fils };
+  return { label: getBilingualLabel(labelKey), fils };
 }
 
 /** `columnKeys` name the first amount, the second amount and their difference. */
@@ -26,10 +22,10 @@ function buildMonthTable(months: ChartPoint[], columnKeys: MessageKey[]): Table 
   const firstTotalFils = months.reduce((sum, month) => sum + month.firstFils, 0);
   const secondTotalFils = months.reduce((sum, month) => sum + month.secondFils, 0);
   return {
-    title: getLabel('reports.chart.byMonth'),
+    title: getBilingualLabel('reports.chart.byMonth'),
     columns: [
-      { label: getLabel('reports.pdf.month'), kind: 'text' },
-      ...columnKeys.map((key) => ({ label: getLabel(key), kind: 'number' as const })),
+      { label: getBilingualLabel('reports.pdf.month'), kind: 'text' },
+      ...columnKeys.map((key) => ({ label: getBilingualLabel(key), kind: 'number' as const })),
     ],
     rows: [
       ...months.map((month) => ({
@@ -42,16 +38,16 @@ function buildMonthTable(months: ChartPoint[], columnKeys: MessageKey[]): Table 
 
 function buildCategoryTable({ expensesByCategory, expensesFils }: ProfitAndLoss): Table {
   return {
-    title: getLabel('reports.byCategory'),
+    title: getBilingualLabel('reports.byCategory'),
     columns: [
-      { label: getLabel('reports.pdf.category'), kind: 'text' },
-      { label: getLabel('reports.pdf.share'), kind: 'number' },
-      { label: getLabel('reports.pdf.amount'), kind: 'number' },
+      { label: getBilingualLabel('reports.pdf.category'), kind: 'text' },
+      { label: getBilingualLabel('reports.pdf.share'), kind: 'number' },
+      { label: getBilingualLabel('reports.pdf.amount'), kind: 'number' },
     ],
     rows: [
       ...expensesByCategory.map(({ category, amountFils }) => ({
         cells: [
-          getLabel(`common.expenseCategory.${category}`),
+          getBilingualLabel(`common.expenseCategory.${category}`),
           formatShare(amountFils, expensesFils),
           { fils: amountFils },
         ],
@@ -64,7 +60,7 @@ function buildCategoryTable({ expensesByCategory, expensesFils }: ProfitAndLoss)
 export function buildVatSummaryReport(summary: VatSummary, business: Business): Report {
   return {
     seller: business,
-    title: getLabel('reports.vatSummary'),
+    title: getBilingualLabel('reports.vatSummary'),
     period: summary,
     figures: [
       buildFigure('output_vat', summary.outputVatFils),
@@ -78,14 +74,17 @@ export function buildVatSummaryReport(summary: VatSummary, business: Business): 
         'reports.figures.net_payable',
       ]),
     ],
-    footnotes: [getLabel('reports.pdf.basis'), getLabel('reports.pdf.notAReturn')],
+    footnotes: [
+      getBilingualLabel('reports.pdf.basis'),
+      getBilingualLabel('reports.pdf.notAReturn'),
+    ],
   };
 }
 
 export function buildProfitAndLossReport(report: ProfitAndLoss, business: Business): Report {
   return {
     seller: business,
-    title: getLabel('reports.profitAndLoss'),
+    title: getBilingualLabel('reports.profitAndLoss'),
     period: report,
     figures: [
       buildFigure('sales', report.salesFils),
@@ -101,8 +100,8 @@ export function buildProfitAndLossReport(report: ProfitAndLoss, business: Busine
       ...(report.expensesFils > 0 ? [buildCategoryTable(report)] : []),
     ],
     footnotes: [
-      getLabel('reports.pdf.basis'),
-      ...(business.vatRegistered ? [getLabel('reports.excludesVat')] : []),
+      getBilingualLabel('reports.pdf.basis'),
+      ...(business.vatRegistered ? [getBilingualLabel('reports.excludesVat')] : []),
     ],
   };
 }
@@ -112,14 +111,14 @@ export function buildAgeingReport(ageing: ReceivablesAgeing, business: Business)
   const invoiceCount = buckets.reduce((sum, bucket) => sum + bucket.invoiceCount, 0);
   const table: Table = {
     columns: [
-      { label: getLabel('reports.pdf.age'), kind: 'text' },
-      { label: getLabel('reports.pdf.invoiceCount'), kind: 'number' },
-      { label: getLabel('reports.pdf.amount'), kind: 'number' },
+      { label: getBilingualLabel('reports.pdf.age'), kind: 'text' },
+      { label: getBilingualLabel('reports.pdf.invoiceCount'), kind: 'number' },
+      { label: getBilingualLabel('reports.pdf.amount'), kind: 'number' },
     ],
     rows: [
       ...buckets.map((total) => ({
         cells: [
-          getLabel(`reports.ageing.buckets.${total.bucket}`),
+          getBilingualLabel(`reports.ageing.buckets.${total.bucket}`),
           String(total.invoiceCount),
           { fils: total.amountFils },
         ],
@@ -129,9 +128,9 @@ export function buildAgeingReport(ageing: ReceivablesAgeing, business: Business)
   };
   return {
     seller: business,
-    title: getLabel('reports.ageing.title'),
+    title: getBilingualLabel('reports.ageing.title'),
     period: { endDate: asOfDate },
-    figures: [{ label: getLabel('reports.ageing.outstanding'), fils: outstandingFils }],
+    figures: [{ label: getBilingualLabel('reports.ageing.outstanding'), fils: outstandingFils }],
     tables: [table],
   };
 }

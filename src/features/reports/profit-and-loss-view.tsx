@@ -9,17 +9,16 @@ import { Badge } from '@/components/ui/badge';
 import { Card, Divider } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useTranslation } from '@/i18n';
-import { useBusiness } from '@/sync';
 
 import { ChartCard } from './chart-card';
 import { getProfitPoints } from './chart-points';
 import { getDrillDownPath } from './drill-down';
+import { ExcludedVatNote } from './excluded-vat-note';
 import { describeFigure, formatShare } from './figure-text';
 import { ShareRow } from './share-row';
 
 export function ProfitAndLossView({ report }: { report: ProfitAndLoss }): ReactNode {
   const { t } = useTranslation();
-  const business = useBusiness();
   const { salesFils, expensesFils, profitFils } = report;
   const { labelKey, fils } = describeFigure('profit', profitFils);
   return (
@@ -38,7 +37,7 @@ export function ProfitAndLossView({ report }: { report: ProfitAndLoss }): ReactN
         }
         onPress={() => router.push(getDrillDownPath('profit', report))}
       >
-        <View className={business?.vatRegistered ? undefined : '-mb-2'}>
+        <View className="-mb-2">
           <Divider className="my-1" />
           <DetailRow
             label={t('reports.figures.sales')}
@@ -50,12 +49,8 @@ export function ProfitAndLossView({ report }: { report: ProfitAndLoss }): ReactN
             amountFils={-expensesFils}
             onPress={() => router.push(getDrillDownPath('expenses', report))}
           />
-          {business?.vatRegistered && (
-            <Text variant="caption" color="muted">
-              {t('reports.excludesVat')}
-            </Text>
-          )}
         </View>
+        <ExcludedVatNote />
       </FigureCard>
       <ChartCard
         months={getProfitPoints(report)}

@@ -3,6 +3,7 @@ import { defineMessages } from '../define-messages';
 export const expenses = defineMessages(
   {
     title: 'Expenses',
+    includesVat: 'Paid, including VAT',
     searchPlaceholder: 'Supplier, note or amount',
     create: 'Add expense',
     newTitle: 'New expense',
@@ -66,6 +67,7 @@ export const expenses = defineMessages(
   },
   {
     title: 'المصروفات',
+    includesVat: 'المدفوع شاملًا الضريبة',
     searchPlaceholder: 'المورّد أو الملاحظة أو المبلغ',
     create: 'إضافة مصروف',
     newTitle: 'مصروف جديد',
@@ -102,12 +104,12 @@ export const expenses = defineMessages(
     photo: {
       title: 'صورة الإيصال',
       add: 'إضافة صورة الإيصال',
-      addHint: 'التقط صورة أو اختر واحدة',
+      addHint: 'التقط صورة أو اخترها من هاتفك',
       open: 'عرض صورة الإيصال',
       replace: 'استبدال',
       replaceLabel: 'استبدال صورة الإيصال',
       removeLabel: 'إزالة صورة الإيصال',
-      attached: 'مرفق به صورة الإيصال',
+      attached: 'صورة الإيصال مرفقة',
       unavailable: 'تعذّر تحميل الصورة.',
       zoomHint: 'باعد بإصبعيك أو انقر مرتين للتكبير',
     },

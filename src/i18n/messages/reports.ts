@@ -42,7 +42,7 @@ export const reports = defineMessages(
     loadMoreFailed: 'The rest of this list could not be loaded.',
     links: {
       vatReturn: { title: 'VAT return', subtitle: 'Each box of form VAT 201' },
-      accountant: { title: 'For your accountant', subtitle: 'Registers and receipt photos' },
+      accountant: { title: 'For your accountant', subtitle: 'Excel files and receipt photos' },
     },
     ageing: {
       title: 'Receivables ageing',
@@ -62,6 +62,7 @@ export const reports = defineMessages(
     dashboard: {
       sales: 'Sales this month',
       expenses: 'Expenses this month',
+      excludesVat: 'Excluding VAT',
       vatDue: { quarter: 'VAT due this quarter', month: 'VAT due this month' },
       vatRefundable: { quarter: 'VAT refundable this quarter', month: 'VAT refundable this month' },
       loadFailed: 'This month’s figures could not be loaded',
@@ -132,26 +133,27 @@ export const reports = defineMessages(
     loadMoreFailed: 'تعذّر تحميل بقية القائمة.',
     links: {
       vatReturn: { title: 'الإقرار الضريبي', subtitle: 'كل خانات النموذج VAT 201' },
-      accountant: { title: 'لمحاسبك', subtitle: 'السجلات وصور الإيصالات' },
+      accountant: { title: 'لمحاسبك', subtitle: 'ملفات Excel وصور الإيصالات' },
     },
     ageing: {
-      title: 'أعمار الديون',
+      title: 'أعمار الذمم المدينة',
       subtitle: 'مستحقاتك حسب أيام التأخير',
       asOf: 'كما في %{date}',
       outstanding: 'المبالغ المستحقة',
-      lateCustomers: 'ابدأ بتذكير هؤلاء',
+      lateCustomers: 'الأَولى بالتذكير',
       buckets: {
         not_due: 'لم يحن موعدها',
-        days_1_to_30: 'متأخرة حتى 30 يومًا',
-        days_31_to_60: 'من 31 إلى 60 يومًا',
-        days_61_to_90: 'من 61 إلى 90 يومًا',
-        over_90_days: 'أكثر من 90 يومًا',
+        days_1_to_30: 'تأخير 1 إلى 30 يومًا',
+        days_31_to_60: 'تأخير 31 إلى 60 يومًا',
+        days_61_to_90: 'تأخير 61 إلى 90 يومًا',
+        over_90_days: 'تأخير فوق 90 يومًا',
       },
       empty: { title: 'لا مستحقات هنا', message: 'تظهر الفواتير غير المسدَّدة في هذه القائمة.' },
     },
     dashboard: {
       sales: 'مبيعات الشهر',
       expenses: 'مصروفات الشهر',
+      excludesVat: 'دون الضريبة',
       vatDue: { quarter: 'ضريبة هذا الربع', month: 'ضريبة هذا الشهر' },
       vatRefundable: { quarter: 'ضريبة تستردها هذا الربع', month: 'ضريبة تستردها هذا الشهر' },
       loadFailed: 'تعذّر تحميل أرقام هذا الشهر',
