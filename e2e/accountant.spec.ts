@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
 import { getToday } from '@/domain/dates';
 
+import { createExpense } from './support/expenses';
 import { expect, getVisibleText, signIn, test } from './support/fixtures';
 
 const LAST_YEAR = Number(getToday().slice(0, 4)) - 1;
@@ -19,12 +19,12 @@ async function shareExport(page: Page): Promise<{ name: string; content: string 
   return { name: download.suggestedFilename(), content };
 }
 
-test('Pro exports the chosen period as a ZIP', async ({ page, account }) => {
+test('Pro exports the last completed year as a ZIP', async ({ page, account }) => {
   await account.setPlan('pro');
+  await account.issueInvoice({ issueDate: `${LAST_YEAR}-06-01` });
   await signIn(page, account.email);
   await page.goto('/accountant');
 
-  await page.getByRole('button', { name: 'Previous period' }).click();
   await page.getByRole('button', { name: 'Export the ZIP' }).click();
 
   const { name, content } = await shareExport(page);
@@ -70,8 +70,7 @@ test('the year summary prints the chosen financial year', async ({ page, account
   await account.setPlan('standard');
   await account.issueInvoice({ issueDate: `${LAST_YEAR}-01-31` });
   await account.issueInvoice({ issueDate: `${LAST_YEAR}-02-01` });
-  const expense = { date: `${LAST_YEAR}-03-01`, category: 'rent', netFils: 8000, vatFils: 400 };
-  await account.sendRequest('PUT', `/expenses/${randomUUID()}`, expense);
+  await createExpense(account, { date: `${LAST_YEAR}-03-01` });
   await signIn(page, account.email);
   await page.goto('/accountant/year-summary');
   await expect(getVisibleText(page, 'AED 320.00')).toBeVisible();

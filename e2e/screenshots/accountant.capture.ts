@@ -11,7 +11,6 @@ defineCaptures('accountant', async ({ page, language, t, capture }) => {
   const pressButton = (name: string) => page.getByRole('button', { name }).click();
   await signIn(page, 'consultant@example.com', language);
   await page.goto('/accountant');
-  await pressButton(t('periods.previous'));
   await page
     .getByText(t('accountant.contents.photosDetail'), { exact: true })
     .waitFor({ state: 'hidden' });
@@ -55,12 +54,12 @@ defineCaptures('accountant on Free', async ({ page, language, t, capture }) => {
   await capture('accountant-free');
 
   await pressButton(t('accountant.year.title'));
-  await page.getByText(t('accountant.year.emptyTitle')).waitFor();
-  await capture('accountant-year-empty');
-  await pressButton(t('accountant.year.label'));
-  await page.getByRole('dialog').getByRole('radio').first().click();
   await page.getByText(t('accountant.year.disclaimer')).waitFor();
   await capture('accountant-year-in-progress');
+  await pressButton(t('accountant.year.label'));
+  await page.getByRole('dialog').getByRole('radio').nth(1).click();
+  await page.getByText(t('accountant.year.emptyTitle')).waitFor();
+  await capture('accountant-year-empty');
 
   await page.goBack();
   await page.context().setOffline(true);

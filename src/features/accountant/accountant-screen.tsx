@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { ListRow } from '@/components/data/list-row';
 import { PeriodPicker } from '@/components/form/period-picker';
-import { createPeriodSelection } from '@/components/form/period-selection';
+import type { PeriodSelection } from '@/components/form/period-selection';
 import { Screen } from '@/components/layout/screen';
 import { Section } from '@/components/layout/section';
 import { Badge } from '@/components/ui/badge';
@@ -12,7 +12,6 @@ import { RowCard } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Tile } from '@/components/ui/tile';
-import { getToday } from '@/domain/dates';
 import { usePlanFeature } from '@/features/plans';
 import { useTranslation } from '@/i18n';
 import { useBusiness, useCommands, useRefresh, useSyncStatus } from '@/sync';
@@ -20,6 +19,17 @@ import { useBusiness, useCommands, useRefresh, useSyncStatus } from '@/sync';
 import { ExportContents } from './export-contents';
 import type { ExportRequest } from './export-request';
 import { ExportSheet } from './export-sheet';
+import { useFinancialYears } from './use-financial-years';
+import { JANUARY, useStartMonth } from './use-start-month';
+
+/** Starts as a financial year, which is a custom range unless it starts in January. */
+function usePeriodSelection(): [PeriodSelection, (selection: PeriodSelection) => void] {
+  const [startMonth] = useStartMonth();
+  const { years, defaultIndex } = useFinancialYears(startMonth);
+  const [chosenSelection, setChosenSelection] = useState<PeriodSelection>();
+  const kind = startMonth === JANUARY ? 'year' : 'custom';
+  return [chosenSelection ?? { kind, period: years[defaultIndex]! }, setChosenSelection];
+}
 
 export function AccountantScreen(): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +39,7 @@ export function AccountantScreen(): ReactNode {
   const unsyncedCount = useCommands().length;
   const { isIncluded, openPlan } = usePlanFeature('csvExport');
   const [isAllTime, setIsAllTime] = useState(false);
-  const [selection, setSelection] = useState(() => createPeriodSelection('year', getToday(), null));
+  const [selection, setSelection] = usePeriodSelection();
   const [request, setRequest] = useState<ExportRequest | null>(null);
   const period = isAllTime ? null : selection.period;
   return (

@@ -1,4 +1,4 @@
-import { listFinancialYears } from './financial-year';
+import { getDefaultYearIndex, listFinancialYears } from './financial-year';
 
 it.each([
   ['2027-03-15', 1, '2027-01-01', '2027-12-31'],
@@ -16,5 +16,17 @@ it('ends with the seventh completed year', () => {
   expect(listFinancialYears('2027-03-15', 7).at(-1)).toEqual({
     startDate: '2019-07-01',
     endDate: '2020-06-30',
+  });
+});
+
+describe('getDefaultYearIndex', () => {
+  const years = listFinancialYears('2027-01-10', 1);
+
+  it('selects the last completed year when a document predates the current one', () => {
+    expect(getDefaultYearIndex(years, ['2027-01-05', '2026-12-31'])).toBe(1);
+  });
+
+  it('selects the current year when every document is in it', () => {
+    expect(getDefaultYearIndex(years, ['2027-01-01'])).toBe(0);
   });
 });

@@ -15,3 +15,12 @@ export function listFinancialYears(today: string, startMonthNumber: number): Per
   const currentYear = { startDate, endDate: addDays(addMonths(startDate, 12), -1) };
   return Array.from({ length: LISTED_YEAR_COUNT }, (_, index) => shiftPeriod(currentYear, -index));
 }
+
+/**
+ * An accountant works on the last completed year. A business with no document dated before the
+ * current year has only the current one.
+ */
+export function getDefaultYearIndex(years: Period[], documentDates: string[]): number {
+  const currentStartDate = years[0]!.startDate;
+  return documentDates.some((date) => date < currentStartDate) ? 1 : 0;
+}

@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSession, useUserStorage } from '@/sync';
 
 const STORAGE_KEY = 'financialYearStartMonth';
-const JANUARY = 1;
+export const JANUARY = 1;
 
 /** The first month of the financial year, from 1 to 12, as this phone remembers it. */
 export function useStartMonth(): [number, (monthNumber: number) => void] {

@@ -21,10 +21,9 @@ import { useTranslation } from '@/i18n';
 import { getBilingualLabel } from '@/i18n/translator';
 import { useBusiness, useRefresh, useToday } from '@/sync';
 
-import { buildMonthStart, listFinancialYears } from './financial-year';
+import { buildMonthStart } from './financial-year';
+import { useFinancialYears } from './use-financial-years';
 import { useStartMonth } from './use-start-month';
-
-const LAST_COMPLETED_YEAR_INDEX = 1;
 
 export function YearSummaryScreen(): ReactNode {
   const { t, formatDate, formatPeriod } = useTranslation();
@@ -32,8 +31,9 @@ export function YearSummaryScreen(): ReactNode {
   const today = useToday();
   const { refresh } = useRefresh();
   const [startMonth, setStartMonth] = useStartMonth();
-  const [yearIndex, setYearIndex] = useState(LAST_COMPLETED_YEAR_INDEX);
-  const years = listFinancialYears(today, startMonth);
+  const { years, defaultIndex } = useFinancialYears(startMonth);
+  const [chosenIndex, setChosenIndex] = useState<number>();
+  const yearIndex = chosenIndex ?? defaultIndex;
   const year = years[yearIndex]!;
   const query = useProfitAndLoss(year);
   const report = query.data;
@@ -57,7 +57,7 @@ export function YearSummaryScreen(): ReactNode {
           title={t('accountant.year.label')}
           options={years.map((period, index) => ({ value: index, label: formatPeriod(period) }))}
           value={yearIndex}
-          onSelect={setYearIndex}
+          onSelect={setChosenIndex}
         />
         <OptionListRow
           title={t('accountant.year.startMonth')}

@@ -6,14 +6,13 @@ export const accountant = defineMessages(
     scope: { label: 'What to export', period: 'A period', allTime: 'All time' },
     contents: {
       title: 'In one ZIP file',
-
       invoices: 'Invoices',
-      receipts: 'Receipts',
+      receipts: 'Payment receipts',
       creditNotes: 'Credit notes',
       expenses: 'Expenses',
       workbook: 'Excel workbook and CSV files',
       workbookDetail: 'With customers, items and suppliers',
-      photos: 'Receipt photos',
+      photos: 'Expense receipt photos',
       photoCount: {
         zero: 'No expense here has a photo',
         one: '1 photo, named after its expense',
@@ -65,7 +64,6 @@ export const accountant = defineMessages(
     scope: { label: 'ما تريد تصديره', period: 'فترة محددة', allTime: 'كل الفترات' },
     contents: {
       title: 'في ملف مضغوط واحد',
-
       invoices: 'الفواتير',
       receipts: 'سندات القبض',
       creditNotes: 'الإشعارات الدائنة',
@@ -90,8 +88,8 @@ export const accountant = defineMessages(
       one: 'على هذا الهاتف تغيير واحد لم يُزامَن، ولن يتضمنه الملف.',
       two: 'على هذا الهاتف تغييران لم يُزامَنا، ولن يتضمنهما الملف.',
       few: 'على هذا الهاتف %{count} تغييرات لم تُزامَن، ولن يتضمنها الملف.',
-      many: 'على هذا الهاتف %{count} تغييرًا لم تُزامَن، ولن يتضمنها الملف.',
-      other: 'على هذا الهاتف %{count} تغيير لم تُزامَن، ولن يتضمنها الملف.',
+      many: 'على هذا الهاتف %{count} تغييرًا لم يُزامَن، ولن يتضمنها الملف.',
+      other: 'على هذا الهاتف %{count} تغيير لم يُزامَن، ولن يتضمنها الملف.',
     },
     archive: {
       title: 'الأرشيف الكامل',
