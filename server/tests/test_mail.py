@@ -3,9 +3,10 @@ import ssl
 
 import pytest
 
+from dev.server.smtp_sink import run_smtp_server
 from dirhami.mail import Mail, SmtpMailSender
 from dirhami.settings import SmtpSettings
-from tests.support.smtp_server import create_certificate, run_smtp_server
+from tests.support.certificate import create_certificate
 
 MAIL = Mail(to="owner@example.com", subject="رمز الدخول", text="الرمز: 123456\n")
 

@@ -16,10 +16,11 @@ from httpx import AsyncClient, TransportError
 
 from dev.server import databases
 from dev.server.settings import DevEnvironment
+from dev.server.smtp_sink import run_smtp_server
 from tests.support import factories
+from tests.support.certificate import create_certificate
 from tests.support.cli import build_environment
 from tests.support.owner import read_json
-from tests.support.smtp_server import create_certificate, run_smtp_server
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 # The build backend and the dependencies come from the running environment, so nothing is fetched.
