@@ -69,12 +69,13 @@ async def get_request_writer(
     request: Request,
     current_session: CurrentSession,
     idempotency_key: Annotated[str, Header(alias="Idempotency-Key", pattern=r"^[!-~]{1,200}$")],
+    database_epoch: Annotated[UUID | None, Header(alias="Database-Epoch")] = None,
 ) -> Writer:
     context = await get_context(request)
     request_line = f"{request.method} {request.url.path}\n".encode()
     request_hash = context.calculate_hash("request", request_line + await request.body())
     idempotent_request = IdempotentRequest(idempotency_key, request_hash)
-    return Writer(context, current_session.user_id, idempotent_request)
+    return Writer(context, current_session.user_id, idempotent_request, database_epoch)
 
 
 RequestWriter = Annotated[Writer, Depends(get_request_writer)]

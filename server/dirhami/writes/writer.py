@@ -9,6 +9,7 @@ from sqlalchemy import bindparam, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dirhami.accounts.models import UserRow
+from dirhami.changes.epoch import check_database_epoch
 from dirhami.changes.notifications import notify_change
 from dirhami.changes.record_tables import build_change_set
 from dirhami.changes.schemas import ChangeSet
@@ -44,6 +45,7 @@ class Writer:
     context: AppContext
     user_id: UUID
     request: IdempotentRequest | None = None
+    expected_epoch: UUID | None = None
 
     async def run(
         self,
@@ -57,6 +59,8 @@ class Writer:
         and limits. If apply raises, nothing is stored and no number is consumed.
         """
         async with self.context.database.begin() as session:
+            if self.expected_epoch is not None:
+                await check_database_epoch(session, self.expected_epoch)
             write = Write(session, await lock_user(session, self.user_id), self.context.get_now())
             if self.request is not None:
                 replayed_rows = await find_replayed_rows(write, self.request)
