@@ -14,6 +14,11 @@ import * as pendingRecords from '@/sync/records/pending-records';
 
 const CREATED_AT = '2026-01-05T08:00:00Z';
 
+export const ONE_PIXEL_PNG = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
+  'base64',
+);
+
 export const BUSINESS_INPUT = {
   tradeName: 'Noor Studio',
   address: 'Office 12, Al Quoz 1, Dubai',

@@ -15,8 +15,11 @@ export function createNodeSocket(url: string): Socket {
 }
 
 /** Signs `client` in on the dev server, with the code from its mail sink. */
-export async function signInWithCode(client: TestClient, email: string): Promise<void> {
-  const { apiUrl } = client.services;
+export async function signInWithCode(
+  client: TestClient,
+  email: string,
+  apiUrl = client.services.apiUrl,
+): Promise<void> {
   const api = createApiClient({ apiUrl, token: null, fetch });
   await unwrapResponse(api.POST('/auth/code', { body: { email } }));
   const body = { email, code: await readSignInCode(apiUrl, email) };

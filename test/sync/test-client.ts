@@ -33,11 +33,13 @@ export class TestClient {
   manager: SessionManager;
   /** Storage accepts this many more writes, and rejects the rest until `restart`. */
   remainingWriteCount = Infinity;
+  /** Listens to the current engine, across restarts and sign-ins. */
+  onEngineChange?: () => void;
 
   constructor({ apiUrl, fetch, createSocket = createFakeSocket }: TestClientOptions) {
     this.services = { ...createFakeServices(apiUrl), fetch, createSocket };
     this.limitStorageWrites();
-    this.manager = new SessionManager(this.services);
+    this.manager = this.createManager();
     openClients.add(this);
   }
 
@@ -71,7 +73,7 @@ export class TestClient {
   async restart() {
     await this.manager.close();
     this.remainingWriteCount = Infinity;
-    this.manager = new SessionManager(this.services);
+    this.manager = this.createManager();
     await this.manager.restore();
     await this.manager.getState().engine?.waitUntilIdle();
   }
@@ -91,6 +93,16 @@ export class TestClient {
   saveImage(bytes: Uint8Array = Uint8Array.of(1, 2, 3)) {
     return this.engine.media.saveImage(this.services.files.addTemporaryFile(bytes));
   }
+
+  private createManager() {
+    const manager = new SessionManager(this.services);
+    manager.changes.subscribe(() =>
+      manager.getState().engine?.changes.subscribe(this.reportChange),
+    );
+    return manager;
+  }
+
+  private readonly reportChange = () => this.onEngineChange?.();
 
   /** Counts each key separately, because a write of several keys is not atomic on iOS. */
   private limitStorageWrites() {

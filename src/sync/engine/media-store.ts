@@ -2,6 +2,7 @@ import { ApiError, unwrapResponse, type ApiClient } from '@/api';
 
 import { getMediaPath } from '../outbox/command-scope';
 import type { CommandOf } from '../outbox/commands';
+import { SerialQueue } from '../storage/serial-queue';
 import type { SyncServices } from './sync-services';
 
 export interface SavedImage {
@@ -16,7 +17,7 @@ export class MissingFileError extends Error {
   override readonly name = 'MissingFileError';
 }
 
-function getMediaId(path: string): string {
+export function getMediaId(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
 
@@ -30,6 +31,8 @@ function getImageMimeType(base64: string): string {
 export class MediaStore {
   private readonly downloads = new Map<string, Promise<void>>();
   private readonly prefetchedPaths = new Set<string>();
+  private readonly imports = new SerialQueue();
+  private isClosed = false;
 
   constructor(
     private readonly services: Pick<SyncServices, 'files' | 'cryptography'>,
@@ -39,13 +42,20 @@ export class MediaStore {
 
   async saveImage(temporaryUri: string): Promise<SavedImage> {
     const id = this.services.cryptography.createUuid();
-    await this.services.files.importFile(temporaryUri, this.getFileName(id));
+    await this.imports.runTask(() => {
+      if (this.isClosed) throw new Error(`The media store of userId=${this.userId} is closed`);
+      return this.services.files.importFile(temporaryUri, this.getFileName(id));
+    });
     return { path: getMediaPath(id), uploadCommand: { operation: 'media.upload', id } };
+  }
+
+  async hasLocalImage(path: string): Promise<boolean> {
+    return (await this.services.files.getUri(this.getFileName(getMediaId(path)))) !== null;
   }
 
   async uploadImage(id: string): Promise<void> {
     const fileName = this.getFileName(id);
-    if (!(await this.services.files.getUri(fileName))) {
+    if (!(await this.hasLocalImage(getMediaPath(id)))) {
       throw new MissingFileError(`The file of media id=${id} does not exist`);
     }
     const form = new FormData();
@@ -81,7 +91,11 @@ export class MediaStore {
     }
   }
 
-  async waitForDownloads(): Promise<void> {
+  /** Waits for the files being written. A later `saveImage` rejects, so none outlives sign-out. */
+  async close(): Promise<void> {
+    await this.imports.runTask(async () => {
+      this.isClosed = true;
+    });
     await Promise.allSettled(this.downloads.values());
   }
 

@@ -1,5 +1,7 @@
 import {
   buildBusiness,
+  buildCustomer,
+  buildExpense,
   buildIssuedInvoice,
   buildPayment,
   buildPaymentCommand,
@@ -110,5 +112,25 @@ it.each(Array.from({ length: 26 }, (_, writeCount) => writeCount))(
     expect(getLostNumbers(client)).toEqual(['INV-00002', 'RCT-00001']);
     expect([...new Set(server.getWriteRoutes())]).toEqual([COUNTERS_ROUTE, 'POST /payments']);
     expect(client.getCommands()).toEqual([]);
+  },
+);
+
+it.each(Array.from({ length: 22 }, (_, writeCount) => writeCount))(
+  'saves a lost record again, but not a deleted one, after a restart at write %i',
+  async (writeCount) => {
+    const server = new StubServer();
+    server.publishChanges({ customers: [buildCustomer()], expenses: [buildExpense()] });
+    const { client } = await createStubbedClient(server);
+    server.restoreDatabase(0);
+    server.publishChanges({
+      deletions: [{ recordType: 'customers', id: 'customer-1', changeSeq: 2 }],
+    });
+    server.publishChanges({});
+    client.remainingWriteCount = writeCount;
+
+    await client.engine.sync();
+    await client.restart();
+
+    expect([...new Set(server.getWriteRoutes())]).toEqual(['PUT /expenses/expense-1']);
   },
 );

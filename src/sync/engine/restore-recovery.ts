@@ -1,10 +1,13 @@
-import type { Business, CountersInput } from '@/api/schema';
+import type { Business, CountersInput, Deletion } from '@/api/schema';
 import type { Cryptography } from '@/services/types';
 
+import { getCommandScope } from '../outbox/command-scope';
 import type { OutboxEntry } from '../outbox/commands';
 import { createEntry, type Outbox } from '../outbox/outbox';
 import type { RecordStore } from '../records/record-store';
 import type { EncryptedStorage } from '../storage/encrypted-storage';
+import { isLostWrite, listRepeatableWrites } from './lost-writes';
+import { getMediaId, type MediaStore } from './media-store';
 
 const RECOVERY_KEY = 'recovery';
 const LOST_DOCUMENTS_KEY = 'lost-documents';
@@ -27,6 +30,7 @@ interface Recovery {
   /** Fixed in advance, so that a restart does not enqueue the commands twice. */
   businessCommandId: string;
   countersCommandId: string;
+  repeatableWrites: OutboxEntry[];
 }
 
 function listDocuments(store: RecordStore): LostDocument[] {
@@ -58,12 +62,36 @@ function mergeDocuments(first: readonly LostDocument[], second: LostDocument[]):
   return [...new Map(documents.map((document) => [getDocumentKey(document), document])).values()];
 }
 
+function getWriteKey({ command }: OutboxEntry): string {
+  return getCommandScope(command).key;
+}
+
+function mergeWrites(first: readonly OutboxEntry[], second: OutboxEntry[]): OutboxEntry[] {
+  return [...new Map([...first, ...second].map((entry) => [getWriteKey(entry), entry])).values()];
+}
+
+/** The receipt photos of lost expenses, where the phone still has the file. */
+async function createUploadEntries(
+  lostWrites: readonly OutboxEntry[],
+  media: MediaStore,
+  cryptography: Cryptography,
+): Promise<OutboxEntry[]> {
+  const entries: OutboxEntry[] = [];
+  for (const { command } of lostWrites) {
+    const path = command.operation === 'expense.save' ? command.body.receiptImagePath : null;
+    if (!path || !(await media.hasLocalImage(path))) continue;
+    const id = getMediaId(path);
+    entries.push(createEntry(cryptography.createUuid(), { operation: 'media.upload', id }));
+  }
+  return entries;
+}
+
 function getHighestCounters(first: CountersInput, second?: CountersInput | null): CountersInput {
   const entries = COUNTER_NAMES.map((name) => [name, Math.max(first[name], second?.[name] ?? 1)]);
   return Object.fromEntries(entries) as CountersInput;
 }
 
-function createRecoveryEntries(recovery: Recovery, restored: Business | undefined): OutboxEntry[] {
+function createCounterEntries(recovery: Recovery, restored: Business | undefined): OutboxEntry[] {
   const { business } = recovery;
   if (!business) return [];
   if (restored && COUNTER_NAMES.every((name) => restored[name] >= business[name])) return [];
@@ -110,31 +138,57 @@ export class RestoreRecovery {
     return this.saveLostDocuments([]);
   }
 
-  /** Stores the numbers that the phone knows, then empties the record store. */
+  /** Stores the numbers and records that the phone knows, then empties the record store. */
   async begin(databaseEpoch: string, cryptography: Cryptography): Promise<void> {
     const earlier = this.recovery;
     const business = this.store.getBusiness() ?? earlier?.business ?? null;
-    const recovery = {
+    const writes = (await listRepeatableWrites(this.store)).map((command) =>
+      createEntry(cryptography.createUuid(), command),
+    );
+    await this.saveRecovery({
       documents: mergeDocuments(earlier?.documents ?? [], listDocuments(this.store)),
       business: business && { ...business, ...getHighestCounters(business, earlier?.business) },
       businessCommandId: cryptography.createUuid(),
       countersCommandId: cryptography.createUuid(),
-    };
-    await this.storage.writeValue(RECOVERY_KEY, recovery);
-    this.recovery = recovery;
+      repeatableWrites: mergeWrites(earlier?.repeatableWrites ?? [], writes),
+    });
     await this.store.reset(databaseEpoch);
   }
 
+  /** Call before storing each page. A record that the server knows as deleted was not lost. */
+  async forgetDeletedRecords(deletions: readonly Deletion[]): Promise<void> {
+    const { recovery } = this;
+    if (!recovery) return;
+    const deletedKeys = new Set(deletions.map(({ recordType, id }) => `${recordType}/${id}`));
+    const repeatableWrites = recovery.repeatableWrites.filter(
+      (entry) => !deletedKeys.has(getWriteKey(entry)),
+    );
+    if (repeatableWrites.length === recovery.repeatableWrites.length) return;
+    await this.saveRecovery({ ...recovery, repeatableWrites });
+  }
+
   /** Call after each complete download, before sending any command. */
-  async finish(): Promise<void> {
+  async finish(media: MediaStore, cryptography: Cryptography): Promise<void> {
     const { recovery } = this;
     if (!recovery) return;
     const restoredKeys = new Set(listDocuments(this.store).map(getDocumentKey));
     const lost = recovery.documents.filter((known) => !restoredKeys.has(getDocumentKey(known)));
     await this.saveLostDocuments(mergeDocuments(this.lostDocuments, lost));
-    await this.outbox.prepend(createRecoveryEntries(recovery, this.store.getBusiness()));
+    const lostWrites = recovery.repeatableWrites.filter(({ command }) =>
+      isLostWrite(command, this.store),
+    );
+    await this.outbox.prepend([
+      ...createCounterEntries(recovery, this.store.getBusiness()),
+      ...(await createUploadEntries(lostWrites, media, cryptography)),
+      ...lostWrites,
+    ]);
     await this.storage.removeValues([RECOVERY_KEY]);
     this.recovery = null;
+  }
+
+  private async saveRecovery(recovery: Recovery): Promise<void> {
+    await this.storage.writeValue(RECOVERY_KEY, recovery);
+    this.recovery = recovery;
   }
 
   private async saveLostDocuments(documents: LostDocument[]): Promise<void> {

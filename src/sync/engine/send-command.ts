@@ -1,5 +1,5 @@
 import { ApiError, unwrapResponse, type ApiClient } from '@/api';
-import type { ChangeSet } from '@/api/schema';
+import type { ChangeSet, operations } from '@/api/schema';
 
 import { getCommandScope } from '../outbox/command-scope';
 import type { Command, CommandError, CommandOf, OutboxEntry } from '../outbox/commands';
@@ -28,8 +28,9 @@ export type SendResult =
 
 type RecordCommand = Exclude<Command, CommandOf<'media.upload'>>;
 
-function callRoute(api: ApiClient, command: RecordCommand, commandId: string) {
-  const header = { 'Idempotency-Key': commandId };
+type WriteHeaders = operations['business.save']['parameters']['header'];
+
+function callRoute(api: ApiClient, command: RecordCommand, header: WriteHeaders) {
   const params = { header, path: { id: 'id' in command ? command.id : '' } };
   switch (command.operation) {
     case 'business.save':
@@ -75,6 +76,8 @@ function getCommandError(error: unknown): CommandError | null {
   if (error instanceof MissingFileError) return { status: null, code: 'FILE_MISSING', fields: {} };
   if (!(error instanceof ApiError)) return null;
   const { status, code, fields } = error;
+  // The next cycle's pull recovers from the restore, and then sends the command again.
+  if (code === 'DATABASE_RESTORED') return null;
   const isFinal = status >= 400 && status < 500 && !TRANSIENT_STATUSES.includes(status);
   return isFinal ? { status, code, fields } : null;
 }
@@ -84,13 +87,15 @@ export async function sendCommand(
   { command, commandId }: OutboxEntry,
   api: ApiClient,
   media: MediaStore,
+  databaseEpoch: string | null,
 ): Promise<SendResult> {
   try {
     if (command.operation === 'media.upload') {
       await media.uploadImage(command.id);
       return { status: 'confirmed', changeSet: EMPTY_CHANGE_SET };
     }
-    const changeSet = await unwrapResponse<ChangeSet>(callRoute(api, command, commandId));
+    const header = { 'Idempotency-Key': commandId, 'Database-Epoch': databaseEpoch };
+    const changeSet = await unwrapResponse<ChangeSet>(callRoute(api, command, header));
     return { status: 'confirmed', changeSet };
   } catch (cause) {
     const error = getCommandError(cause);

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { buildCustomer, buildCustomerSave } from '@test/sync/factories';
 import { respondWithError } from '@test/sync/stub-server';
 import { closeClients, createStubbedClient, waitUntil } from '@test/sync/test-client';
@@ -56,6 +58,30 @@ describe('an expired session', () => {
   });
 });
 
+describe('an account that another phone deleted', () => {
+  it('is removed from the phone', async () => {
+    const { client, server } = await createStubbedClient();
+    const { keyValueStorage, secureStorage } = client.services;
+    server.respondOnce('GET /changes', respondWithError(401, 'ACCOUNT_DELETED'));
+
+    await client.engine.sync();
+    await waitUntil(() => secureStorage.values.size === 0);
+
+    expect(client.getSessionStatus()).toBe('signedOut');
+    expect(keyValueStorage.values.size).toBe(0);
+  });
+
+  it('keeps an outbox that is not empty', async () => {
+    const { client, server } = await createStubbedClient();
+    server.respondOnce(ROUTE, respondWithError(401, 'ACCOUNT_DELETED'));
+
+    await client.send(buildCustomerSave());
+    await waitUntil(() => client.getSessionStatus() === 'expired');
+
+    expect(client.getCommands()).toHaveLength(1);
+  });
+});
+
 describe('signOut', () => {
   it('revokes the token', async () => {
     const { client, server } = await createStubbedClient();
@@ -76,6 +102,34 @@ describe('signOut', () => {
 
     const { keyValueStorage, secureStorage, files } = client.services;
     expect([...keyValueStorage.values, ...secureStorage.values, ...files.contents]).toEqual([]);
+  });
+
+  it('removes an image that was still being copied', async () => {
+    const { client } = await createStubbedClient();
+    const { files } = client.services;
+    files.importFile = async (_, name) => {
+      await setTimeout(50);
+      files.contents.set(name, Uint8Array.of(1));
+    };
+
+    await Promise.all([client.saveImage(), client.manager.signOut()]);
+
+    expect(files.contents.size).toBe(0);
+  });
+
+  it('refuses the writes of a screen that still holds the engine', async () => {
+    const { client } = await createStubbedClient();
+    const { engine } = client;
+    const { files, keyValueStorage } = client.services;
+    await client.manager.signOut();
+
+    await Promise.allSettled([
+      engine.enqueue(buildCustomerSave()),
+      engine.media.saveImage(files.addTemporaryFile(Uint8Array.of(1))),
+      engine.data.storage.writeValue('values/note', 'Unsaved work'),
+    ]);
+
+    expect([...keyValueStorage.values, ...files.contents]).toEqual([]);
   });
 
   it('finishes at the next launch after an interruption', async () => {

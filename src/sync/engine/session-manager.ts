@@ -1,4 +1,4 @@
-import { createApiClient, type ApiClient } from '@/api';
+import { createApiClient, type ApiClient, type ApiErrorCode } from '@/api';
 import type { Account } from '@/api/schema';
 
 import { UnreadableValueError } from '../storage/encrypted-storage';
@@ -102,19 +102,25 @@ export class SessionManager {
   }
 
   private startSession(session: StoredSession, data: UserData): void {
-    const onUnauthorized = () => this.expireToken(session.token);
+    const onUnauthorized = (code: ApiErrorCode) => this.expireToken(session.token, code);
     const engine = new SyncEngine(this.services, { ...session, onUnauthorized }, data);
     engine.start();
     this.setState(this.createState(session.token ? 'signedIn' : 'expired', session, engine));
   }
 
-  private expireToken(token: string | null): void {
+  /** A deleted account is also cleared, unless that would lose commands that a restore could send. */
+  private expireToken(token: string | null, code: ApiErrorCode): void {
     this.queue
       .runTask(async () => {
         const { session, engine } = this.state;
         if (!token || session?.token !== token) return;
-        const expiredSession = { ...session, token: null };
         await engine?.stop();
+        if (code === 'ACCOUNT_DELETED' && engine?.data.outbox.getCommands().length === 0) {
+          this.setState(this.createState('signedOut'));
+          await engine.close();
+          return this.removeSession(session);
+        }
+        const expiredSession = { ...session, token: null };
         this.setState(this.createState('expired', expiredSession, engine));
         await this.services.secureStorage.setItem(SESSION_KEY, JSON.stringify(expiredSession));
       })
@@ -142,7 +148,7 @@ export class SessionManager {
   ): SessionState {
     const { apiUrl, fetch } = this.services;
     const token = session?.token ?? null;
-    const onUnauthorized = () => this.expireToken(token);
+    const onUnauthorized = (code: ApiErrorCode) => this.expireToken(token, code);
     const api = createApiClient({ apiUrl, fetch, token, onUnauthorized });
     return { status, session, engine, api };
   }

@@ -33,11 +33,12 @@ async function pullChanges(context: CycleContext): Promise<void> {
       await recovery.begin(page.databaseEpoch, context.cryptography);
       continue;
     }
+    await recovery.forgetDeletedRecords(page.deletions);
     await store.applyChangePage(page);
     context.onPageApplied(page);
     hasMore = page.hasMore;
   }
-  await recovery.finish();
+  await recovery.finish(context.media, context.cryptography);
   context.onPullComplete();
 }
 
@@ -48,7 +49,7 @@ async function sendCommands(context: CycleContext): Promise<number> {
   let entry = await outbox.beginNextAttempt();
   while (entry) {
     context.onAttemptBegun();
-    const result = await sendCommand(entry, api, media);
+    const result = await sendCommand(entry, api, media, store.getCheckpoint().databaseEpoch);
     if (result.status === 'confirmed') {
       await store.applyChangeSet(result.changeSet);
       await outbox.confirm(entry.commandId);

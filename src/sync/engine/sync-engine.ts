@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import { createApiClient, NetworkError } from '@/api';
+import { type ApiClientOptions, createApiClient, NetworkError } from '@/api';
 import type { ChangePage } from '@/api/schema';
 
 import type { Command } from '../outbox/commands';
@@ -37,7 +37,7 @@ export interface EngineSession {
   userId: string;
   /** Null while the session is expired: the engine then stores commands and sends nothing. */
   token: string | null;
-  onUnauthorized(): void;
+  onUnauthorized: ApiClientOptions['onUnauthorized'];
 }
 
 /** One user's records and outbox, kept in step with the server. */
@@ -109,12 +109,12 @@ export class SyncEngine {
     this.abortController.abort();
     this.updateActivity();
     await this.waitUntilIdle();
-    await this.media.waitForDownloads();
   }
 
   /** Once this resolves, the engine writes nothing more. */
   async close(): Promise<void> {
     await this.stop();
+    await this.media.close();
     await this.data.storage.close();
   }
 

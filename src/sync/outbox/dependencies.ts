@@ -80,13 +80,18 @@ export function appendEntries(entries: Entries, added: Entries): Entries {
   return result;
 }
 
-/** Keeps the entry with its error, unless a later command already supersedes it. */
+/**
+ * Keeps the entry with its error, unless a later command already supersedes it. An issue is always
+ * kept, because a later save of the draft carries neither the issue nor its payment.
+ */
 export function rejectEntry(entries: Entries, rejected: OutboxEntry, error: CommandError): Entries {
   const { key } = getScope(rejected);
   const successor = entries
     .slice(entries.indexOf(rejected) + 1)
     .find((entry) => getScope(entry).key === key);
-  if (successor) return replaceEntries(entries, [rejected], successor);
+  if (successor && rejected.command.operation !== 'invoice.issue') {
+    return replaceEntries(entries, [rejected], successor);
+  }
   return entries.map((entry) =>
     entry === rejected ? { ...entry, error, isAttempted: false } : entry,
   );

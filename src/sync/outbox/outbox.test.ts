@@ -1,6 +1,13 @@
-import { buildCustomerSave, buildDraftSave, buildExpenseSave } from '@test/sync/factories';
+import {
+  buildCustomerSave,
+  buildDraftSave,
+  buildExpenseSave,
+  ISSUE_INPUT,
+} from '@test/sync/factories';
 import { failConnection, respondWithError } from '@test/sync/stub-server';
 import { closeClients, createStubbedClient } from '@test/sync/test-client';
+
+import { createIssueCommands } from './commands';
 
 afterEach(closeClients);
 
@@ -147,6 +154,17 @@ describe('a rejected command', () => {
     await client.send(buildDraftSave({ customerId: 'customer-1' }));
 
     expect(server.getWriteRoutes()).toEqual([route, DRAFT_ROUTE]);
+  });
+});
+
+describe('a rejected issue', () => {
+  it('stays visible when a save of the draft was already queued', async () => {
+    const { client, server } = await createStubbedClient();
+    server.respondOnce('POST /invoices/invoice-1/issue', respondWithError(403, 'LIMIT'));
+
+    await client.send(...createIssueCommands('invoice-1', ISSUE_INPUT), buildDraftSave());
+
+    expect(client.views.getRecord('invoices', 'invoice-1')?.sync?.error?.code).toBe('LIMIT');
   });
 });
 

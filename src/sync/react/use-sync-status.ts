@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import type { LostDocument } from '../engine/restore-recovery';
 import type { SyncStatus } from '../engine/sync-engine';
@@ -22,19 +22,16 @@ export function useSyncStatus(): SyncStatus {
 }
 
 /** For pull to refresh: syncs and refetches the server queries in use. It never rejects. */
-export function useRefresh(): { isRefreshing: boolean; refresh(): Promise<void> } {
+export function useRefresh(): { refresh(): Promise<void> } {
   const { engine } = useSessionState();
   const queryClient = useQueryClient();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const refresh = useCallback(async () => {
-    setIsRefreshing(true);
     await Promise.all([
       engine?.sync(),
       queryClient.invalidateQueries({ queryKey: [SERVER_QUERY_KEY] }),
     ]);
-    setIsRefreshing(false);
   }, [engine, queryClient]);
-  return { isRefreshing, refresh };
+  return { refresh };
 }
 
 /** The documents that a restore of the server's database lost, until the user dismisses them. */

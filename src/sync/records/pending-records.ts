@@ -26,8 +26,12 @@ export interface PendingIdentity {
 }
 
 export function buildBusiness(input: BusinessInput, id: string, current?: Business): Business {
-  const firstInvoiceSeq = input.firstInvoiceSeq ?? current?.firstInvoiceSeq ?? 1;
   const hasIssued = current !== undefined && current.nextInvoiceSeq > current.firstInvoiceSeq;
+  // An issue fixes the first number. The next save is built from this record, and the server would
+  // reject it too if it repeated an outdated one.
+  const firstInvoiceSeq = hasIssued
+    ? current.firstInvoiceSeq
+    : (input.firstInvoiceSeq ?? current?.firstInvoiceSeq ?? 1);
   return {
     tradeNameArabic: null,
     legalName: null,

@@ -57,6 +57,19 @@ it('keeps a record that was saved after its deletion', async () => {
   expect(store.getRecords('customers')).toHaveLength(1);
 });
 
+it('stores a record in one chunk when it is saved again after an unsaved deletion', async () => {
+  const { disk, store, reloadStore } = await createStore({ customers: buildCustomers(150) });
+  disk.writeError = new Error('The disk is full');
+  await expect(store.applyChangeSet(buildDeletion(2))).rejects.toThrow('full');
+  disk.writeError = null;
+  const { multiSet } = disk;
+  disk.multiSet = (entries) => multiSet(entries.slice(-1));
+
+  await store.applyChangeSet(buildChangeSet({ customers: [buildCustomer({ changeSeq: 3 })] }));
+
+  expect((await reloadStore()).getRecords('customers')).toHaveLength(150);
+});
+
 it('rewrites one chunk for one change', async () => {
   const { disk, store } = await createStore({ customers: buildCustomers(500) });
   const multiSet = jest.spyOn(disk, 'multiSet');

@@ -7,7 +7,8 @@ export interface VersionedRecord {
 
 /**
  * The records of one type, in chunks that are stored separately. A record stays in the chunk that
- * first received it, so one change rewrites one chunk.
+ * first received it, so one change rewrites one chunk. A deleted record that is saved again returns
+ * to that chunk: an interrupted write of two chunks could otherwise store it in both.
  */
 export class RecordTable<Row extends VersionedRecord> {
   private readonly chunks: Row[][] = [];
@@ -50,7 +51,6 @@ export class RecordTable<Row extends VersionedRecord> {
     const chunkIndex = this.chunkIndexById.get(id);
     if (!current || chunkIndex === undefined || current.changeSeq > changeSeq) return false;
     this.chunks[chunkIndex] = this.chunks[chunkIndex]?.filter((row) => row !== current) ?? [];
-    this.chunkIndexById.delete(id);
     this.markUnsaved(chunkIndex);
     return true;
   }

@@ -1,4 +1,5 @@
 import { createTestStorage } from '@test/sync/storage';
+import { closeClients, createStubbedClient } from '@test/sync/test-client';
 
 import { UnreadableValueError } from './encrypted-storage';
 
@@ -42,4 +43,30 @@ it('rejects a write after close', async () => {
   await storage.close();
 
   await expect(storage.writeValue('note', 'late')).rejects.toThrow('closed');
+});
+
+describe('replacing a split value', () => {
+  const [oldText, newText] = ['a'.repeat(1_500_000), 'b'.repeat(1_500_000)];
+
+  afterEach(closeClients);
+
+  it.each([0, 1, 2])('keeps the old value when storage stops after %i writes', async (count) => {
+    const { client } = await createStubbedClient();
+    const { storage } = client.engine.data;
+    await storage.writeValue('note', oldText);
+    client.remainingWriteCount = count;
+
+    await expect(storage.writeValue('note', newText)).rejects.toThrow('interrupted');
+
+    expect(await storage.readValue('note')).toBe(oldText);
+  });
+
+  it('keeps the parts of at most two versions', async () => {
+    const { services, storage } = await createTestStorage();
+
+    for (const text of [oldText, newText, oldText, newText]) await storage.writeValue('note', text);
+
+    const partKeys = [...services.keyValueStorage.values.keys()].filter((key) => key.includes('#'));
+    expect(partKeys).toHaveLength(4);
+  });
 });

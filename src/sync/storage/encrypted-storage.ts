@@ -4,7 +4,10 @@ import { SerialQueue } from './serial-queue';
 
 /** Android cannot read back a value above about 2 MB, so a longer ciphertext is split. */
 const MAX_PART_LENGTH = 900_000;
+const PART_SEPARATOR = '#';
+const IV_BASE64_LENGTH = 16;
 
+type Pair = [key: string, text: string];
 export type StorageEntry = readonly [key: string, value: unknown];
 
 /** A stored value is damaged, or was encrypted with another key. */
@@ -20,18 +23,25 @@ export function getUserKeyPrefix(userId: string): string {
   return `dirhami/users/${userId}/`;
 }
 
-/** The first part is stored under `key` as `{partCount}:{text}`, and part n under `{key}#{n}`. */
-function splitCiphertext(key: string, ciphertext: string): [string, string][] {
-  const partCount = Math.ceil(ciphertext.length / MAX_PART_LENGTH);
-  return Array.from({ length: partCount }, (_, index) => {
-    const text = ciphertext.slice(index * MAX_PART_LENGTH, (index + 1) * MAX_PART_LENGTH);
-    return index === 0 ? [key, `${partCount}:${text}`] : [`${key}#${index}`, text];
-  });
+/** A ciphertext starts with its random IV, so two versions of a value never share a part's key. */
+function getPartKeys(key: string, head: string): string[] {
+  const [partCount, text = ''] = head.split(':');
+  const keyPrefix = `${key}${PART_SEPARATOR}${text.slice(0, IV_BASE64_LENGTH)}-`;
+  return Array.from({ length: Number(partCount) - 1 }, (_, index) => `${keyPrefix}${index + 1}`);
+}
+
+/** The head is stored under `key` as `{partCount}:{text}`, and names the further parts. */
+function splitCiphertext(key: string, ciphertext: string): { head: Pair; parts: Pair[] } {
+  const getText = (index: number) =>
+    ciphertext.slice(index * MAX_PART_LENGTH, (index + 1) * MAX_PART_LENGTH);
+  const head = `${Math.ceil(ciphertext.length / MAX_PART_LENGTH)}:${getText(0)}`;
+  const parts = getPartKeys(key, head).map((partKey, index): Pair => [partKey, getText(index + 1)]);
+  return { head: [key, head], parts };
 }
 
 /**
- * One user's JSON values, encrypted. Operations run in call order. A write of several keys is not
- * atomic on iOS, so callers order their writes and commit with a single key.
+ * One user's JSON values, encrypted. Operations run in call order. Each value is replaced atomically.
+ * A write of several is not atomic on iOS, so callers order their writes and commit with one value.
  */
 export class EncryptedStorage {
   private readonly queue = new SerialQueue();
@@ -78,12 +88,17 @@ export class EncryptedStorage {
     if (entries.length === 0) return;
     const plaintexts = entries.map(([key, value]) => [key, JSON.stringify(value)] as const);
     await this.runOperation(async () => {
-      const parts = await Promise.all(
+      const values = await Promise.all(
         plaintexts.map(async ([key, plaintext]) =>
           splitCiphertext(this.prefix + key, await this.cipher.encrypt(plaintext)),
         ),
       );
-      await this.storage.multiSet(parts.flat());
+      const parts = values.flatMap((value) => value.parts);
+      if (parts.length > 0) {
+        await this.removeUnusedParts();
+        await this.storage.multiSet(parts);
+      }
+      await this.storage.multiSet(values.map((value) => value.head));
     });
   }
 
@@ -106,13 +121,24 @@ export class EncryptedStorage {
     });
   }
 
+  /** Removes the parts that replaced, removed and half-written values left behind. */
+  private async removeUnusedParts(): Promise<void> {
+    const partKeys = (await this.storage.getAllKeys()).filter(
+      (key) => key.startsWith(this.prefix) && key.includes(PART_SEPARATOR),
+    );
+    if (partKeys.length === 0) return;
+    const headKeys = partKeys.map((key) => key.slice(0, key.lastIndexOf(PART_SEPARATOR)));
+    const heads = await this.storage.multiGet([...new Set(headKeys)]);
+    const usedKeys = heads.flatMap(([key, head]) => (head ? getPartKeys(key, head) : []));
+    const unusedKeys = partKeys.filter((key) => !usedKeys.includes(key));
+    if (unusedKeys.length > 0) await this.storage.multiRemove(unusedKeys);
+  }
+
   private async decodeValue<Value>(key: string, stored?: string | null): Promise<Value | null> {
     if (!stored) return null;
-    const separatorIndex = stored.indexOf(':');
-    const partCount = Number(stored.slice(0, separatorIndex));
-    let ciphertext = stored.slice(separatorIndex + 1);
-    for (let index = 1; index < partCount; index += 1) {
-      const [part] = await this.storage.multiGet([`${key}#${index}`]);
+    let ciphertext = stored.slice(stored.indexOf(':') + 1);
+    for (const partKey of getPartKeys(key, stored)) {
+      const [part] = await this.storage.multiGet([partKey]);
       ciphertext += part?.[1] ?? '';
     }
     try {
