@@ -7,16 +7,28 @@ const READY_PATTERN = /Dirhami API listening on (\S+)/;
 
 export interface DevServer {
   apiUrl: string;
-  /** Stops the server, which then drops its database. */
+  /** Stops the server, which then drops its temporary database. */
   stop(): Promise<void>;
 }
 
-/** Starts the real server on a free loopback port and its own temporary database. */
-export async function startDevServer({ isSeeded = false } = {}): Promise<DevServer> {
-  const options = ['--temporary-database', ...(isSeeded ? [] : ['--no-seed'])];
+/** Starts the real server on a free loopback port, and a temporary database unless one is given. */
+export async function startDevServer({
+  isSeeded = false,
+  databaseUrl = '',
+} = {}): Promise<DevServer> {
+  const options = [
+    ...(databaseUrl ? [] : ['--temporary-database']),
+    ...(isSeeded ? [] : ['--no-seed']),
+  ];
   const child = spawn('node', ['scripts/run-python.mjs', '-m', 'dev.server', ...options], {
     cwd: path.resolve(__dirname, '..'),
-    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', PYTHONUNBUFFERED: '1' },
+    env: {
+      ...process.env,
+      ...(databaseUrl && { DATABASE_URL: databaseUrl }),
+      HOST: '127.0.0.1',
+      PORT: '0',
+      PYTHONUNBUFFERED: '1',
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
