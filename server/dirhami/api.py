@@ -49,6 +49,8 @@ def create_api() -> FastAPI:
         version="1.0.0",
         lifespan=run_lifespan,
         openapi_url=None,
+        # FastAPI would otherwise look for OpenTelemetry providers on every request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         # A "default" response replaces FastAPI's own 422 schema in the OpenAPI document.
         responses={"default": {"model": ErrorBody, "description": "Error"}},
     )

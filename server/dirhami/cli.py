@@ -24,7 +24,7 @@ from dirhami.plans import service as plans
 from dirhami.plans.enums import PlanId, PlanStatus
 from dirhami.services import RandomCodeGenerator, Services, SystemClock
 from dirhami.settings import DatabaseSettings, Settings, SmtpSettings
-from dirhami.web.server import create_server
+from dirhami.web.server import create_server, tune_garbage_collector
 from dirhami.writes.writer import Writer
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
@@ -75,7 +75,9 @@ def serve(
     settings = load_settings(Settings)
     services = create_services(settings)
     configure_logging(logging.INFO)
-    create_server(create_app(settings, services), host, port).run()
+    server = create_server(create_app(settings, services), host, port)
+    tune_garbage_collector()
+    server.run()
 
 
 @app.command()

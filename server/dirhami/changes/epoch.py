@@ -20,9 +20,8 @@ async def get_database_epoch(session: AsyncSession) -> DatabaseEpochRow:
     return (await session.scalars(select(DatabaseEpochRow))).one()
 
 
-async def check_database_epoch(session: AsyncSession, expected_epoch: UUID) -> None:
+def check_database_epoch(epoch: UUID, expected_epoch: UUID) -> None:
     """Refuse a write from a device that has not seen a restore, as it could take a lost number."""
-    epoch = (await get_database_epoch(session)).epoch
     if epoch != expected_epoch:
         message = f"database_epoch={epoch} differs from expected_epoch={expected_epoch}"
         raise ConflictError(ErrorCode.DATABASE_RESTORED, message)

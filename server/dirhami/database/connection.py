@@ -6,6 +6,7 @@ from functools import partial
 import asyncpg
 from sqlalchemy import exc
 from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
@@ -25,6 +26,8 @@ def create_engine(database_url: str, pool_size: int = 1) -> AsyncEngine:
         async_creator=partial(asyncpg.connect, database_url, timeout=CONNECT_TIMEOUT_SECONDS),
         pool_size=pool_size,
         max_overflow=0,
+        # The most recently used connection is the likeliest to have a statement prepared.
+        pool_use_lifo=True,
         hide_parameters=True,
     )
 
@@ -56,6 +59,10 @@ class Database:
     def read(self) -> AsyncSession:
         """Open a session without a transaction, which saves two round trips on a single query."""
         return self._sessions(bind=self._autocommit_engine)
+
+    def connect(self) -> AsyncConnection:
+        """Like read, for a query of plain columns, without the cost of an ORM session."""
+        return self._autocommit_engine.connect()
 
     def read_snapshot(self) -> AsyncSession:
         """Open a read-only session whose queries all see the same committed state."""

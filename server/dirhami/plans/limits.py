@@ -1,8 +1,9 @@
 """Enforcement of plan limits. Under the user's lock, no concurrent write can pass a check twice."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Executable, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
@@ -48,19 +49,25 @@ async def count_customers(session: AsyncSession, user_id: UUID) -> int:
     return (await session.scalars(query)).one()
 
 
+@cache
+def build_increment_statement(counter_name: str) -> Executable:
+    counter = UsageCounterRow.__table__.c[counter_name]
+    return (
+        insert(UsageCounterRow)
+        .on_conflict_do_update(
+            index_elements=[UsageCounterRow.user_id, UsageCounterRow.month],
+            set_={counter_name: counter + 1},
+        )
+        .returning(counter)
+    )
+
+
 async def increment_usage(
     write: Write, counter: InstrumentedAttribute[int], limit: int | None
 ) -> None:
     """Add 1 to this month's counter. Exceeding limit raises, which rolls the increment back."""
-    counts = await write.session.scalars(
-        insert(UsageCounterRow)
-        .values(user_id=write.user.id, month=format_usage_month(write.today), **{counter.key: 1})
-        .on_conflict_do_update(
-            index_elements=[UsageCounterRow.user_id, UsageCounterRow.month],
-            set_={counter.key: counter + 1},
-        )
-        .returning(counter)
-    )
+    values = {"user_id": write.user.id, "month": format_usage_month(write.today), counter.key: 1}
+    counts = await write.connection.scalars(build_increment_statement(counter.key), values)
     check_limit(counter.key, counts.one(), limit)
 
 

@@ -32,34 +32,27 @@ async def get_client_address(request: Request) -> str:
 ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
-async def get_token(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> str:
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
+
+
+def get_token(credentials: HTTPAuthorizationCredentials | None) -> str:
     if credentials is None:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "bearer token is missing")
     return credentials.credentials
 
 
-Token = Annotated[str, Depends(get_token)]
-
-
-async def get_restricted_session(context: Context, token: Token) -> ActiveSession:
+async def get_restricted_session(context: Context, credentials: Credentials) -> ActiveSession:
     """Also accepts an account that is pending deletion, which may only restore or sign out."""
-    return await authenticate_token(context, token, allow_pending_deletion=True)
+    return await authenticate_token(context, get_token(credentials), allow_pending_deletion=True)
 
 
 RestrictedSession = Annotated[ActiveSession, Depends(get_restricted_session)]
 
 
-async def get_current_session(context: Context, token: Token) -> ActiveSession:
-    return await authenticate_token(context, token)
-
-
-CurrentSession = Annotated[ActiveSession, Depends(get_current_session)]
-
-
-async def get_user_id(current_session: CurrentSession) -> UUID:
-    return current_session.user_id
+async def get_user_id(request: Request, credentials: Credentials) -> UUID:
+    # Every request passes here, and a call costs less than a nested dependency.
+    context = await get_context(request)
+    return (await authenticate_token(context, get_token(credentials))).user_id
 
 
 UserId = Annotated[UUID, Depends(get_user_id)]
@@ -67,7 +60,7 @@ UserId = Annotated[UUID, Depends(get_user_id)]
 
 async def get_request_writer(
     request: Request,
-    current_session: CurrentSession,
+    user_id: UserId,
     idempotency_key: Annotated[str, Header(alias="Idempotency-Key", pattern=r"^[!-~]{1,200}$")],
     database_epoch: Annotated[UUID | None, Header(alias="Database-Epoch")] = None,
 ) -> Writer:
@@ -75,7 +68,7 @@ async def get_request_writer(
     request_line = f"{request.method} {request.url.path}\n".encode()
     request_hash = context.calculate_hash("request", request_line + await request.body())
     idempotent_request = IdempotentRequest(idempotency_key, request_hash)
-    return Writer(context, current_session.user_id, idempotent_request, database_epoch)
+    return Writer(context, user_id, idempotent_request, database_epoch)
 
 
 RequestWriter = Annotated[Writer, Depends(get_request_writer)]

@@ -2,11 +2,12 @@
 
 from collections.abc import Sequence
 from datetime import date, datetime
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import ColumnElement, Select, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from dirhami.accounts.models import UserRow
 from dirhami.changes.models import DeletionRow
@@ -18,21 +19,32 @@ from dirhami.errors import ConflictError, ErrorCode, InvalidInputError, NotFound
 RowT = TypeVar("RowT", bound=RecordRow)
 
 
+@cache
+def select_record(model: type[RowT]) -> Select[RowT]:
+    """Session.get would build and hash this statement again on every call."""
+    return select(model).where(model.user_id == bindparam("user_id"), model.id == bindparam("id"))
+
+
 class Write:
     """user is locked, and user.change_seq is this write's sequence number.
 
-    Changes reach the database when the write ends, so a query does not see them.
+    Changes reach the database when the write ends, so a query does not see them. connection is
+    that of session, for the statements that load no model and so can skip the ORM.
     """
 
-    def __init__(self, session: AsyncSession, user: UserRow, now: datetime) -> None:
+    def __init__(
+        self, session: AsyncSession, connection: AsyncConnection, user: UserRow, now: datetime
+    ) -> None:
         self.session = session
+        self.connection = connection
         self.user = user
         self.now = now
         self.today = get_dubai_date(now)
         self.changed_rows: set[RecordRow] = set()
 
     async def find(self, model: type[RowT], record_id: UUID) -> RowT | None:
-        return await self.session.get(model, (self.user.id, record_id))
+        parameters = {"user_id": self.user.id, "id": record_id}
+        return await self.session.scalar(select_record(model), parameters)
 
     async def find_all(self, model: type[RowT], *conditions: ColumnElement[bool]) -> Sequence[RowT]:
         query = select(model).where(model.user_id == self.user.id, *conditions)

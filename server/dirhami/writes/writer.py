@@ -5,11 +5,12 @@ from dataclasses import dataclass
 from typing import Concatenate, ParamSpec
 from uuid import UUID
 
-from sqlalchemy import bindparam, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dirhami.accounts.models import UserRow
 from dirhami.changes.epoch import check_database_epoch
+from dirhami.changes.models import DatabaseEpochRow
 from dirhami.changes.notifications import notify_change
 from dirhami.changes.record_tables import build_change_set
 from dirhami.changes.schemas import ChangeSet
@@ -21,20 +22,23 @@ from dirhami.writes.write import Write
 Parameters = ParamSpec("Parameters")
 
 # One statement locks the user, takes the next change sequence and queues the notification.
-# A rollback undoes all three.
+# A rollback undoes all three. It also reads the database epoch, which saves a round trip.
 LOCK_USER = (
     update(UserRow)
     .where(UserRow.id == bindparam("user_id"))
     .values(change_seq=UserRow.change_seq + 1)
-    .returning(UserRow, notify_change(UserRow.id))
+    .returning(UserRow, select(DatabaseEpochRow.epoch).scalar_subquery(), notify_change(UserRow.id))
     .execution_options(synchronize_session=False)
 )
 
 
-async def lock_user(session: AsyncSession, user_id: UUID) -> UserRow:
-    user: UserRow | None = await session.scalar(LOCK_USER, {"user_id": user_id})
-    if user is None:
+async def lock_user(session: AsyncSession, user_id: UUID, expected_epoch: UUID | None) -> UserRow:
+    row = (await session.execute(LOCK_USER, {"user_id": user_id})).first()
+    if row is None:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, f"user_id={user_id} does not exist")
+    user, epoch, _ = row
+    if expected_epoch is not None:
+        check_database_epoch(epoch, expected_epoch)
     return user
 
 
@@ -59,9 +63,8 @@ class Writer:
         and limits. If apply raises, nothing is stored and no number is consumed.
         """
         async with self.context.database.begin() as session:
-            if self.expected_epoch is not None:
-                await check_database_epoch(session, self.expected_epoch)
-            write = Write(session, await lock_user(session, self.user_id), self.context.get_now())
+            user = await lock_user(session, self.user_id, self.expected_epoch)
+            write = Write(session, await session.connection(), user, self.context.get_now())
             if self.request is not None:
                 replayed_rows = await find_replayed_rows(write, self.request)
                 if replayed_rows is not None:
@@ -70,5 +73,5 @@ class Writer:
                     return changes
             await apply(write, *args, **kwargs)
             if self.request is not None:
-                store_request(write, self.request)
+                await store_request(write, self.request)
         return build_change_set(write.changed_rows, write.today)
