@@ -1,4 +1,10 @@
-import { formatAmount, formatEditableAmount, formatMoney, formatQuantity } from './money';
+import {
+  formatAmount,
+  formatEditableAmount,
+  formatMoney,
+  formatQuantity,
+  getAmountSearchText,
+} from './money';
 
 it.each([
   [0, 'AED 0.00'],
@@ -30,4 +36,8 @@ it.each([
   ['0.001', '0.001'],
 ])('formatQuantity formats %s as %s', (quantity, expected) => {
   expect(formatQuantity(quantity)).toBe(expected);
+});
+
+it('getAmountSearchText spells an amount with and without group separators', () => {
+  expect(getAmountSearchText(123450)).toBe('AED 1,234.50 1234.50');
 });

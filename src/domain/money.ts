@@ -25,7 +25,9 @@ export function formatEditableAmount(fils: number): string {
 
 /** Every way in which a search may spell an amount: "AED 1,234.50 1234.50". */
 export function getAmountSearchText(fils: number): string {
-  return `${formatMoney(fils)} ${formatEditableAmount(fils)}`;
+  const amountText = formatEditableAmount(Math.abs(fils));
+  const sign = getSign(fils);
+  return `${sign}${CURRENCY_CODE} ${groupThousands(amountText)} ${sign}${amountText}`;
 }
 
 /** Removes trailing zeros: "2.500" becomes "2.5". The result also suits a quantity field. */
@@ -38,5 +40,9 @@ function getSign(fils: number): string {
 }
 
 function groupThousands(amountText: string): string {
-  return amountText.replace(/\B(?=(\d{3})+\.)/g, ',');
+  let groupedText = amountText;
+  for (let index = amountText.indexOf('.') - 3; index > 0; index -= 3) {
+    groupedText = `${groupedText.slice(0, index)},${groupedText.slice(index)}`;
+  }
+  return groupedText;
 }

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from './search';
+import { createRowSearch, normalizeSearchText } from './search';
 
 it.each([
   ['case', 'INV-00012', 'inv-00012'],
@@ -15,4 +15,27 @@ it.each([
 
 it('keeps punctuation', () => {
   expect(normalizeSearchText('5% (net) *')).toBe('5% (net) *');
+});
+
+describe('createRowSearch', () => {
+  const rows = [{ name: 'Palm Court Clinic' }, { name: 'Palm Café' }, { name: 'شركة إبداع' }];
+  const searchRows = createRowSearch((row: { name: string }) => row.name);
+
+  it('selects the rows that contain every word, in any order', () => {
+    expect(searchRows(rows, 'cafe PALM')).toEqual([{ name: 'Palm Café' }]);
+  });
+
+  it('returns the same array for a blank query', () => {
+    expect(searchRows(rows, '  ')).toBe(rows);
+  });
+
+  it('reads the text of a row once across queries and lists', () => {
+    const getSearchText = jest.fn((row: { name: string }) => row.name);
+    const searchCountedRows = createRowSearch(getSearchText);
+
+    searchCountedRows(rows, 'p');
+    searchCountedRows([...rows, { name: 'Noor Studio' }], 'pa');
+
+    expect(getSearchText).toHaveBeenCalledTimes(4);
+  });
 });

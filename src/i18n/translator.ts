@@ -38,6 +38,10 @@ function isolateText(text: string): string {
   return `\u2068${text}\u2069`;
 }
 
+function translateToEnglish(key: MessageKey, values?: MessageValues): string {
+  return i18n.t(key, { ...values, locale: 'en' });
+}
+
 function translateToArabic(key: MessageKey, values?: MessageValues): string {
   if (!values) return i18n.t(key, { locale: 'ar' });
   const isolatedValues = Object.fromEntries(
@@ -50,12 +54,23 @@ function translateToArabic(key: MessageKey, values?: MessageValues): string {
   return RIGHT_TO_LEFT_MARK + i18n.t(key, { ...isolatedValues, locale: 'ar' });
 }
 
+/** A message without values never changes, and a search looks one up for every row. */
+function cacheConstantMessages(translate: Translate): Translate {
+  const textByKey = new Map<MessageKey, string>();
+  return (key, values) => {
+    if (values) return translate(key, values);
+    const text = textByKey.get(key) ?? translate(key);
+    textByKey.set(key, text);
+    return text;
+  };
+}
+
 function createTranslator(language: Language): Translator {
   const isRtl = language === 'ar';
   return {
     language,
     isRtl,
-    t: isRtl ? translateToArabic : (key, values) => i18n.t(key, { ...values, locale: 'en' }),
+    t: cacheConstantMessages(isRtl ? translateToArabic : translateToEnglish),
     joinParts(...parts) {
       const texts = parts.filter((part): part is string => Boolean(part));
       if (!isRtl || texts.length < 2) return texts.join(' · ');

@@ -10,14 +10,8 @@ import { Divider } from '../ui/card';
 import { Money } from '../ui/money';
 import { Text } from '../ui/text';
 import { EmptyState, type EmptyStateProps } from './empty-state';
+import { flattenGroups, type ListEntry, type RowGroup } from './row-groups';
 import { ListSkeleton } from './skeleton';
-
-export interface RowGroup<Row> {
-  /** Omit it for a list with a single, untitled group. */
-  title?: string;
-  totalFils?: number;
-  rows: readonly Row[];
-}
 
 export interface GroupedListProps<Row> {
   groups: readonly RowGroup<Row>[];
@@ -39,22 +33,6 @@ export interface GroupedListProps<Row> {
   bottomPadding: number;
 }
 
-type Entry<Row> =
-  | { type: 'title'; group: RowGroup<Row> }
-  | { type: 'row'; row: Row; isFirst: boolean; isLast: boolean };
-
-function flattenGroups<Row>(groups: readonly RowGroup<Row>[]): Entry<Row>[] {
-  const entries: Entry<Row>[] = [];
-  for (const group of groups) {
-    const lastIndex = group.rows.length - 1;
-    if (group.title !== undefined && lastIndex >= 0) entries.push({ type: 'title', group });
-    group.rows.forEach((row, index) =>
-      entries.push({ type: 'row', row, isFirst: index === 0, isLast: index === lastIndex }),
-    );
-  }
-  return entries;
-}
-
 /** A virtualised list that draws each group as one card, and selects its own empty state. */
 export function GroupedList<Row>({
   groups,
@@ -70,7 +48,7 @@ export function GroupedList<Row>({
   const entries = useMemo(() => flattenGroups(groups), [groups]);
   const refreshControl = useRefreshControl(onRefresh);
 
-  function renderEntry({ item: entry }: { item: Entry<Row> }): ReactElement {
+  function renderEntry({ item: entry }: { item: ListEntry<Row> }): ReactElement {
     if (entry.type === 'title') return <GroupTitle group={entry.group} />;
     return (
       <View

@@ -1,14 +1,10 @@
 import { useMemo } from 'react';
 
-import { getMonthKey } from '@/domain/dates';
 import { useTranslation } from '@/i18n';
 
-import type { RowGroup } from './grouped-list';
+import { groupByMonth, type RowGroup } from './row-groups';
 
-/**
- * Groups `rows`, which are already in date order, under month titles with totals. `getDate` and
- * `getAmountFils` must keep their identity between renders.
- */
+/** `getDate` and `getAmountFils` must keep their identity between renders. */
 export function useMonthGroups<Row>(
   rows: readonly Row[],
   getDate: (row: Row) => string,
@@ -16,18 +12,7 @@ export function useMonthGroups<Row>(
 ): RowGroup<Row>[] {
   const { formatDate } = useTranslation();
   return useMemo(() => {
-    const groupsByMonth = new Map<string, { title: string; totalFils: number; rows: Row[] }>();
-    for (const row of rows) {
-      const monthKey = getMonthKey(getDate(row));
-      const group = groupsByMonth.get(monthKey) ?? {
-        title: formatDate(monthKey, 'monthYear'),
-        totalFils: 0,
-        rows: [],
-      };
-      group.rows.push(row);
-      group.totalFils += getAmountFils(row);
-      groupsByMonth.set(monthKey, group);
-    }
-    return [...groupsByMonth.values()];
+    const formatMonth = (monthKey: string) => formatDate(monthKey, 'monthYear');
+    return groupByMonth(rows, { getDate, getAmountFils, formatMonth });
   }, [rows, getDate, getAmountFils, formatDate]);
 }
