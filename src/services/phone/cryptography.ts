@@ -8,6 +8,11 @@ import {
 } from 'expo-crypto';
 
 import type { Cipher, Cryptography } from '../types';
+import { decodeBase64Text } from './base64';
+
+/** The 12 bytes of an IV are exactly 16 base64 characters, so the rest decodes separately. */
+const IV_BASE64_LENGTH = 16;
+const TAG_BYTE_COUNT = 16;
 
 export const phoneCryptography: Cryptography = {
   createUuid: () => randomUUID(),
@@ -27,15 +32,12 @@ function createAesCipher(key: AESEncryptionKey): Cipher {
     },
     async decrypt(ciphertext) {
       // fromCombined is typed to accept base64, but its Android implementation takes only bytes.
-      const sealedData = AESSealedData.fromCombined(decodeBase64(ciphertext));
-      return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
+      const sealedData = AESSealedData.fromParts(
+        ciphertext.slice(0, IV_BASE64_LENGTH),
+        ciphertext.slice(IV_BASE64_LENGTH),
+        TAG_BYTE_COUNT,
+      );
+      return decodeBase64Text(await aesDecryptAsync(sealedData, key, { output: 'base64' }));
     },
   };
-}
-
-function decodeBase64(base64: string): Uint8Array {
-  const binary = atob(base64);
-  const bytes = new Uint8Array(binary.length);
-  for (let index = 0; index < binary.length; index += 1) bytes[index] = binary.charCodeAt(index);
-  return bytes;
 }

@@ -15,7 +15,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({ multiSet: jest.f
 jest.mock('expo-crypto', () => ({
   aesDecryptAsync: jest.fn(),
   AESEncryptionKey: { import: jest.fn() },
-  AESSealedData: { fromCombined: jest.fn() },
+  AESSealedData: { fromParts: jest.fn() },
 }));
 jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
@@ -49,15 +49,15 @@ describe('storage', () => {
 
 describe('cipher', () => {
   beforeEach(() => {
-    jest.mocked(aesDecryptAsync).mockResolvedValue(new TextEncoder().encode('درهمي'));
+    jest.mocked(aesDecryptAsync).mockResolvedValue('2K/YsdmH2YXZig==');
   });
 
-  it('passes the ciphertext to the native module as bytes', async () => {
+  it('passes the IV and the rest of the ciphertext to the native module as base64', async () => {
     const cipher = await cryptography.createCipher('key');
 
-    await cipher.decrypt('AID/');
+    await cipher.decrypt('AAECAwQFBgcICQoLAID/');
 
-    expect(AESSealedData.fromCombined).toHaveBeenCalledWith(Uint8Array.of(0, 128, 255));
+    expect(AESSealedData.fromParts).toHaveBeenCalledWith('AAECAwQFBgcICQoL', 'AID/', 16);
   });
 
   it('decodes the plaintext as UTF-8', async () => {
