@@ -4,7 +4,7 @@ import { SerialQueue } from './serial-queue';
 
 /** Android cannot read back a value above about 2 MB, so a longer ciphertext is split. */
 const MAX_PART_LENGTH = 900_000;
-const PART_SEPARATOR = '#';
+const PART_SUFFIX_PATTERN = /#[\w+/]{16}-\d+$/;
 const IV_BASE64_LENGTH = 16;
 
 type Pair = [key: string, text: string];
@@ -26,7 +26,7 @@ export function getUserKeyPrefix(userId: string): string {
 /** A ciphertext starts with its random IV, so two versions of a value never share a part's key. */
 function getPartKeys(key: string, head: string): string[] {
   const [partCount, text = ''] = head.split(':');
-  const keyPrefix = `${key}${PART_SEPARATOR}${text.slice(0, IV_BASE64_LENGTH)}-`;
+  const keyPrefix = `${key}#${text.slice(0, IV_BASE64_LENGTH)}-`;
   return Array.from({ length: Number(partCount) - 1 }, (_, index) => `${keyPrefix}${index + 1}`);
 }
 
@@ -124,10 +124,10 @@ export class EncryptedStorage {
   /** Removes the parts that replaced, removed and half-written values left behind. */
   private async removeUnusedParts(): Promise<void> {
     const partKeys = (await this.storage.getAllKeys()).filter(
-      (key) => key.startsWith(this.prefix) && key.includes(PART_SEPARATOR),
+      (key) => key.startsWith(this.prefix) && PART_SUFFIX_PATTERN.test(key),
     );
     if (partKeys.length === 0) return;
-    const headKeys = partKeys.map((key) => key.slice(0, key.lastIndexOf(PART_SEPARATOR)));
+    const headKeys = partKeys.map((key) => key.replace(PART_SUFFIX_PATTERN, ''));
     const heads = await this.storage.multiGet([...new Set(headKeys)]);
     const usedKeys = heads.flatMap(([key, head]) => (head ? getPartKeys(key, head) : []));
     const unusedKeys = partKeys.filter((key) => !usedKeys.includes(key));

@@ -9,7 +9,7 @@ import { SimulatedPhone } from './phone';
 import { Random } from './random';
 import { WriteLog } from './write-log';
 
-const MAX_ROUND_OPERATION_COUNT = 8;
+const MAX_ROUND_OPERATION_COUNT = 14;
 
 export interface SimulationResult {
   log: WriteLog;
