@@ -5,12 +5,13 @@ import { useTranslation } from '@/i18n';
 
 import { Sheet } from '../layout/sheet';
 import { DiscardSheet } from '../layout/use-discard-guard';
-import { Button } from '../ui/button';
+import { Button, type ButtonProps } from '../ui/button';
 
 interface EditorSheetProps {
   title: string;
   form: Pick<AnyFormApi, 'state' | 'handleSubmit'>;
   submitLabel?: string;
+  submitVariant?: ButtonProps['variant'];
   onClose(): void;
   children: ReactNode;
 }
@@ -20,6 +21,7 @@ export function EditorSheet({
   title,
   form,
   submitLabel,
+  submitVariant,
   onClose,
   children,
 }: EditorSheetProps): ReactNode {
@@ -30,7 +32,11 @@ export function EditorSheet({
       title={title}
       onClose={() => (form.state.isDefaultValue ? onClose() : setIsConfirmingDiscard(true))}
       footer={
-        <Button label={submitLabel ?? t('common.save')} onPress={() => form.handleSubmit()} />
+        <Button
+          variant={submitVariant}
+          label={submitLabel ?? t('common.save')}
+          onPress={() => form.handleSubmit()}
+        />
       }
     >
       {children}

@@ -17,28 +17,28 @@ export function CreditNoteEditorScreen(): ReactNode {
   const params = useLocalSearchParams<{ invoiceId: string; creditNoteId?: string }>();
   return (
     <InvoiceLoader invoiceId={params.invoiceId} title={t('creditNotes.creditNote')}>
-      {(invoice) => <EditorGate invoice={invoice} rejectedCreditNoteId={params.creditNoteId} />}
+      {(invoice) => <GuardedEditor invoice={invoice} rejectedCreditNoteId={params.creditNoteId} />}
     </InvoiceLoader>
   );
 }
 
-function findObstacle(invoice: InvoiceView): 'nothingLeft' | 'anotherQueued' | null {
+function findBlockingReason(invoice: InvoiceView): 'nothingLeft' | 'anotherQueued' | null {
   if (!hasCreditableValue(invoice)) return 'nothingLeft';
   // What remains of each line is unknown until the server has answered the queued credit note.
   return hasWaitingCommand(invoice, 'creditNote.issue') ? 'anotherQueued' : null;
 }
 
-function EditorGate(props: { invoice: InvoiceView; rejectedCreditNoteId: string | undefined }) {
+function GuardedEditor(props: { invoice: InvoiceView; rejectedCreditNoteId: string | undefined }) {
   const { t } = useTranslation();
-  // Evaluated once, because the editor's own credit note becomes an obstacle when it is queued.
-  const [obstacle] = useState(() => findObstacle(props.invoice));
-  if (!obstacle) return <CreditNoteEditor {...props} />;
+  // Evaluated once, because the editor's own credit note would block it once queued.
+  const [blockingReason] = useState(() => findBlockingReason(props.invoice));
+  if (!blockingReason) return <CreditNoteEditor {...props} />;
   return (
     <Screen variant="editor" title={t('creditNotes.creditNote')}>
       <EmptyState
-        icon={obstacle === 'anotherQueued' ? 'cloud-offline' : 'checkmark'}
-        title={t(`creditNotes.${obstacle}.title`)}
-        message={t(`creditNotes.${obstacle}.message`)}
+        icon={blockingReason === 'anotherQueued' ? 'cloud-offline' : 'checkmark'}
+        title={t(`creditNotes.${blockingReason}.title`)}
+        message={t(`creditNotes.${blockingReason}.message`)}
         action={{ label: t('common.back'), variant: 'secondary', onPress: navigateBack }}
       />
     </Screen>

@@ -60,7 +60,7 @@ function useInitialCreditNote({ invoice, rejectedCreditNoteId }: CreditNoteEdito
 
 export function CreditNoteEditor(props: CreditNoteEditorProps): ReactNode {
   const { invoice } = props;
-  const { t, joinParts } = useTranslation();
+  const { t } = useTranslation();
   const { submit } = useOutbox();
   const { id, openLines, balanceFils, values } = useInitialCreditNote(props);
   const [fieldsToConfirm, setFieldsToConfirm] = useState<CreditNoteFields | null>(null);
@@ -86,7 +86,7 @@ export function CreditNoteEditor(props: CreditNoteEditorProps): ReactNode {
     <Screen
       variant="editor"
       title={t('creditNotes.creditNote')}
-      subtitle={joinParts(invoice.number, invoice.customerName)}
+      subtitle={invoice.number ?? undefined}
       footer={
         <>
           <CreditTotalsBar totals={totals} vatRegistered={invoice.vatRegistered} />

@@ -25,7 +25,7 @@ export function CustomerDetails({ customer, onEdit }: CustomerDetailsProps): Rea
       {email !== null && <DetailLine icon="mail-outline" text={email} />}
       {address !== null && <DetailLine icon="location-outline" text={address} />}
       {trn !== null && business?.vatRegistered && (
-        <DetailLine icon="ribbon-outline" text={t('customers.trn', { trn })} />
+        <DetailLine icon="ribbon-outline" text={t('fields.trnValue', { trn })} />
       )}
       {phone === null && email === null && (
         <Button

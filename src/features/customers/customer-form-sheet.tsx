@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { EditorSheet } from '@/components/form/editor-sheet';
+import { Notice } from '@/components/ui/notice';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/context';
 import { useRecord } from '@/sync';
@@ -43,6 +44,9 @@ export function CustomerFormSheet({
       form={form}
       onClose={onClose}
     >
+      {isAddressRequired && (
+        <Notice icon="location" message={t('errors.CUSTOMER_ADDRESS_REQUIRED')} />
+      )}
       <CustomerFields form={form} isAddressRequired={isAddressRequired} />
     </EditorSheet>
   );

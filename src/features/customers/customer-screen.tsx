@@ -82,7 +82,13 @@ function CustomerContent({ customer }: { customer: RecordView<'customers'> }): R
         }
         groups={groups}
         getRowKey={(invoice) => invoice.id}
-        renderRow={(invoice) => <InvoiceRow isCustomerHidden invoice={invoice} />}
+        renderRow={(invoice) => (
+          <InvoiceRow
+            isCustomerHidden
+            isBalanceShown={calculateBalance(invoice) > 0}
+            invoice={invoice}
+          />
+        )}
         emptyState={{
           icon: 'document-text',
           title: t('customers.detail.noInvoices'),
@@ -129,7 +135,7 @@ function CustomerFooter({ customer, hasBalance }: CustomerFooterProps): ReactNod
     <ScreenFooter>
       <View className="flex-row gap-3">
         <Button
-          className="flex-auto"
+          className="shrink grow"
           variant={hasBalance ? 'secondary' : 'primary'}
           label={t(customer.archived ? 'customers.archive.restore' : 'customers.detail.newInvoice')}
           onPress={() =>
@@ -140,7 +146,7 @@ function CustomerFooter({ customer, hasBalance }: CustomerFooterProps): ReactNod
         />
         {hasBalance && (
           <Button
-            className="flex-auto"
+            className="shrink grow"
             label={t('customers.detail.recordPayment')}
             onPress={() => router.push(`/payments/edit?customerId=${customer.id}`)}
           />

@@ -117,7 +117,7 @@ function PhoneActions({ customer: { name, phone } }: { customer: Customer }): Re
         label={t('sharing.whatsApp')}
         isDisabled={!phoneDigits}
         onPress={() =>
-          sharing.sendWhatsApp({ phoneDigits, text: t('customers.reminder.greeting', { name }) })
+          sharing.sendWhatsApp({ phoneDigits, text: t('sharing.greetingWithName', { name }) })
         }
       />
     </>

@@ -10,14 +10,15 @@ import { useRecord } from '@/sync';
 import { DueBadge } from './due-badge';
 import type { Receivable } from './receivables';
 
-/** Opens the customer, or the unpaid invoices for walk-in sales. */
+/** Opens the customer, or the list of unpaid walk-in sales. */
 export function ReceivableRow({ receivable }: { receivable: Receivable }): ReactNode {
   const { t } = useTranslation();
   const customer = useRecord('customers', receivable.customerId);
+  const name = customer?.name ?? t('common.walkInCustomer');
   return (
     <ListRow
       leading={<Avatar name={customer?.name ?? null} />}
-      title={customer?.name ?? t('common.walkInCustomer')}
+      title={name}
       subtitle={t('customers.invoiceCount', { count: receivable.invoiceCount })}
       amountFils={receivable.balanceFils}
       badge={
@@ -28,7 +29,11 @@ export function ReceivableRow({ receivable }: { receivable: Receivable }): React
         )
       }
       onPress={() =>
-        router.navigate(customer ? `/customers/${customer.id}` : '/invoices?status=unpaid')
+        router.navigate(
+          customer
+            ? `/customers/${customer.id}`
+            : { pathname: '/invoices', params: { status: 'unpaid', search: name } },
+        )
       }
     />
   );

@@ -2,6 +2,7 @@ import type { Business } from '@/api/schema';
 import { calculateBalance, type InvoiceState } from '@/domain/invoice-status';
 import { formatMoney } from '@/domain/money';
 import { sortByKey } from '@/domain/sorting';
+import { getTradeName } from '@/domain/trade-name';
 import type { Translator } from '@/i18n/translator';
 
 /** The text travels in a link, so its length is bounded. */
@@ -20,7 +21,7 @@ function formatTotalBalance(invoices: ReminderInput['invoices']): string {
 /** A payment reminder that lists the unpaid invoices, the earliest due first. */
 export function composeReminder(
   { business, customerName, invoices }: ReminderInput,
-  { t, isRtl, formatDate }: Translator,
+  { t, language, formatDate }: Translator,
 ): { subject: string; text: string } {
   const unpaidInvoices = sortByKey(
     invoices.filter((invoice) => calculateBalance(invoice) > 0),
@@ -39,9 +40,9 @@ export function composeReminder(
     lines.push(t('customers.reminder.moreInvoices', values));
   }
 
-  const businessName = (isRtl && business.tradeNameArabic) || business.tradeName;
+  const businessName = getTradeName(business, language);
   const paragraphs = [
-    t('customers.reminder.greeting', { name: customerName }),
+    t('sharing.greetingWithName', { name: customerName }),
     t('customers.reminder.body', { amount: formatTotalBalance(unpaidInvoices) }),
     lines.join('\n'),
     business.iban && t('customers.reminder.bank', { iban: business.iban }),

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/card';
 import { renderReportHtml } from '@/documents';
 import type { Period } from '@/domain/periods';
+import { getTradeName } from '@/domain/trade-name';
 import { DocumentViewer, type PrintableDocument, ShareButtons } from '@/features/sharing';
 import { useTranslation } from '@/i18n';
 import { type InvoiceSummary, useRecords, useToday } from '@/sync';
@@ -43,7 +44,7 @@ export function StatementSheet({
   invoices,
   onClose,
 }: StatementSheetProps): ReactNode {
-  const { t, formatPeriod } = useTranslation();
+  const { t, language, formatPeriod } = useTranslation();
   const today = useToday();
   const [selection, setSelection] = useState(() => createPeriodSelection('year', today, null));
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
@@ -59,7 +60,7 @@ export function StatementSheet({
   );
   const values = {
     name: customer.name,
-    business: business.tradeName,
+    business: getTradeName(business, language),
     period: formatPeriod(statement.period),
   };
   const shareButtons = (

@@ -9,6 +9,7 @@ import { LightStatusBar } from '@/components/layout/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { getInitials } from '@/domain/initials';
+import { getTradeName } from '@/domain/trade-name';
 import { useTranslation } from '@/i18n';
 import { useImageUri } from '@/sync';
 
@@ -16,7 +17,7 @@ const LOGO_STYLE = { width: 36, height: 36, borderRadius: 8 };
 
 /** The business's logo, name and TRN. It stays in place, so content never runs under the clock. */
 export function BusinessBar({ business }: { business: Business }): ReactNode {
-  const { t, isRtl } = useTranslation();
+  const { t, language } = useTranslation();
   const insets = useSafeAreaInsets();
   const { uri: logoUri } = useImageUri(business.logoPath);
   return (
@@ -37,11 +38,11 @@ export function BusinessBar({ business }: { business: Business }): ReactNode {
         </View>
         <View className="flex-1">
           <Text role="heading" weight="semibold" color="on-header" numberOfLines={2}>
-            {(isRtl && business.tradeNameArabic) || business.tradeName}
+            {getTradeName(business, language)}
           </Text>
           {business.vatRegistered && business.trn !== null && (
             <Text variant="caption" color="on-header-muted">
-              {t('home.trn', { trn: business.trn })}
+              {t('fields.trnValue', { trn: business.trn })}
             </Text>
           )}
         </View>

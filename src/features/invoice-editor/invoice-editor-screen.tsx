@@ -20,9 +20,7 @@ import {
   type InvoiceContent,
   loadDraft,
 } from './model/draft';
-import type { UnsavedWork } from './model/editor-store';
-
-type EditorParams = { id?: string; duplicateOf?: string; customerId?: string };
+import { type EditorParams, openStoredWork } from './model/unsaved-work';
 
 /** Loads the invoice that the route names and any unsaved work, then shows the editor. */
 export function InvoiceEditorScreen(): ReactNode {
@@ -39,11 +37,9 @@ export function InvoiceEditorScreen(): ReactNode {
     setInitialDraft(getInitialDraft(params, source.invoice, business, newInvoiceId));
   }
 
-  // All new invoices share one key, so that "New invoice" finds the work wherever it began.
-  const storageKey = `invoice-editor/${params.id ?? 'new'}`;
   const storedWork = useQuery({
     queryKey: ['unsavedInvoice', newInvoiceId],
-    queryFn: () => storage.getValue<UnsavedWork>(storageKey),
+    queryFn: () => openStoredWork(storage, params),
     staleTime: Infinity,
     gcTime: 0,
     networkMode: 'always',
@@ -55,8 +51,8 @@ export function InvoiceEditorScreen(): ReactNode {
       <EditorProvider
         business={business}
         initialDraft={initialDraft}
-        restoredWork={storedWork.data}
-        storageKey={storageKey}
+        restoredWork={storedWork.data.work}
+        storageKey={storedWork.data.storageKey}
       >
         <EditorLayout title={title} />
       </EditorProvider>

@@ -1,6 +1,6 @@
 import { buildDraft, buildIssuedInvoice } from '@test/sync/factories';
 
-import { getBilledFils, groupByFilter, parseInvoiceFilter } from './invoice-filters';
+import { getListedFils, groupByFilter, parseInvoiceFilter } from './invoice-filters';
 
 const TODAY = '2027-01-10';
 const VOIDED_AT = '2027-01-09T08:00:00Z';
@@ -39,14 +39,18 @@ describe('parseInvoiceFilter', () => {
   });
 });
 
-describe('getBilledFils', () => {
-  it('counts an issued invoice, and no draft or void one', () => {
+describe('getListedFils', () => {
+  it('counts no draft or void invoice in the full list', () => {
     const invoices = [
       buildIssuedInvoice(),
       buildDraft(),
       buildIssuedInvoice({ voidedAt: VOIDED_AT }),
     ];
 
-    expect(invoices.map(getBilledFils)).toEqual([21000, 0, 0]);
+    expect(invoices.map((invoice) => getListedFils(invoice, 'all'))).toEqual([21000, 0, 0]);
+  });
+
+  it.each(['unpaid', 'overdue'] as const)('counts the balance in the %s list', (filter) => {
+    expect(getListedFils(buildIssuedInvoice({ paidFils: 10000 }), filter)).toBe(11000);
   });
 });

@@ -1,5 +1,6 @@
-import type { InvoiceStatus } from '@/domain/enums';
-import { deriveInvoiceStatus, type InvoiceState } from '@/domain/invoice-status';
+import { calculateBalance, deriveInvoiceStatus, type InvoiceState } from '@/domain/invoice-status';
+import { getAmountSearchText } from '@/domain/money';
+import type { InvoiceSummary } from '@/sync';
 
 export const INVOICE_FILTERS = [
   'all',
@@ -14,7 +15,12 @@ export const INVOICE_FILTERS = [
 ] as const;
 export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
 
-const UNPAID_STATUSES: readonly InvoiceStatus[] = ['sent', 'partially_paid', 'overdue'];
+const UNPAID_FILTERS: readonly InvoiceFilter[] = ['unpaid', 'sent', 'partially_paid', 'overdue'];
+
+/** Whether every invoice that `filter` selects has a balance. */
+export function isUnpaidFilter(filter: InvoiceFilter): boolean {
+  return UNPAID_FILTERS.includes(filter);
+}
 
 /** An absent or unknown `status` route parameter selects every invoice. */
 export function parseInvoiceFilter(status: string | undefined): InvoiceFilter {
@@ -40,12 +46,20 @@ export function groupByFilter<Row extends InvoiceState>(
   for (const invoice of invoices) {
     const status = deriveInvoiceStatus(invoice, today);
     rowsByFilter[status].push(invoice);
-    if (UNPAID_STATUSES.includes(status)) rowsByFilter.unpaid.push(invoice);
+    if (isUnpaidFilter(status)) rowsByFilter.unpaid.push(invoice);
   }
   return rowsByFilter;
 }
 
-/** What an invoice adds to a month's total: a draft or void invoice bills nothing. */
-export function getBilledFils(invoice: InvoiceState): number {
-  return invoice.issuedAt !== null && invoice.voidedAt === null ? invoice.totalFils : 0;
+/** `walkInName` is the name that the row of a sale without a customer shows. */
+export function getInvoiceSearchText(invoice: InvoiceSummary, walkInName: string): string {
+  const { number, customerName, totalFils } = invoice;
+  return `${number ?? ''} ${customerName ?? walkInName} ${getAmountSearchText(totalFils)}`;
+}
+
+/** What an invoice adds to its month's total in the list of `filter`. */
+export function getListedFils(invoice: InvoiceState, filter: InvoiceFilter): number {
+  if (isUnpaidFilter(filter)) return calculateBalance(invoice);
+  const isBilled = invoice.issuedAt !== null && invoice.voidedAt === null;
+  return filter === 'all' && !isBilled ? 0 : invoice.totalFils;
 }

@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode, useCallback, useMemo } from 'react';
 
 import { DetailRow } from '@/components/data/detail-row';
 import { useMonthGroups } from '@/components/data/use-month-groups';
@@ -9,60 +9,54 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { SearchField } from '@/components/ui/search-field';
 import { calculateBalance } from '@/domain/invoice-status';
-import { getAmountSearchText } from '@/domain/money';
 import { sortNewestFirst } from '@/domain/sorting';
 import { SyncBanner } from '@/features/sync-status';
 import { useTranslation } from '@/i18n';
-import { type InvoiceSummary, useRecords, useRefresh, useToday } from '@/sync';
+import { type InvoiceSummary, type RecordView, useRecords, useRefresh, useToday } from '@/sync';
 
 import { FilterChips } from './filter-chips';
 import {
-  getBilledFils,
+  getInvoiceSearchText,
+  getListedFils,
   groupByFilter,
-  type InvoiceFilter,
-  parseInvoiceFilter,
+  isUnpaidFilter,
 } from './invoice-filters';
 import { InvoiceRow } from './invoice-row';
+import { useListFilters } from './use-list-filters';
 
 const getIssueDate = (invoice: InvoiceSummary) => invoice.issueDate;
-const getTotalFils = (invoice: InvoiceSummary) => invoice.totalFils;
 
-function getSearchText({ number, customerName, totalFils }: InvoiceSummary): string {
-  return `${number ?? ''} ${customerName ?? ''} ${getAmountSearchText(totalFils)}`;
+/** The invoices that match `query`, newest first. Walk-in sales match their displayed name. */
+function useMatchingInvoices(query: string): readonly RecordView<'invoices'>[] {
+  const walkInName = useTranslation().t('common.walkInCustomer');
+  const invoices = useRecords('invoices');
+  const sortedInvoices = useMemo(() => sortNewestFirst(invoices, getIssueDate), [invoices]);
+  const getSearchText = useCallback(
+    (invoice: InvoiceSummary) => getInvoiceSearchText(invoice, walkInName),
+    [walkInName],
+  );
+  return useSearch(sortedInvoices, query, getSearchText);
 }
 
 export function InvoicesScreen(): ReactNode {
   const { t } = useTranslation();
   const { refresh } = useRefresh();
   const today = useToday();
-  // The route parameter is the filter's only state, so a link changes it on a mounted tab too.
-  const filter = parseInvoiceFilter(useLocalSearchParams<{ status?: string }>().status);
-  const setFilter = (status: InvoiceFilter) => router.setParams({ status });
-  const [query, setQuery] = useState('');
-
-  const invoices = useRecords('invoices');
-  const sortedInvoices = useMemo(() => sortNewestFirst(invoices, getIssueDate), [invoices]);
-  const matchingInvoices = useSearch(sortedInvoices, query, getSearchText);
+  const [{ filter, query }, setFilters] = useListFilters();
+  const hasInvoices = useRecords('invoices').length > 0;
+  const matchingInvoices = useMatchingInvoices(query);
   const rowsByFilter = useMemo(
     () => groupByFilter(matchingInvoices, today),
     [matchingInvoices, today],
   );
   const rows = rowsByFilter[filter];
-  const groups = useMonthGroups(
-    rows,
-    getIssueDate,
-    filter === 'all' ? getBilledFils : getTotalFils,
-  );
-  const isFiltered = invoices.length > 0 && (query !== '' || filter !== 'all');
+  const getAmountFils = useCallback((row: InvoiceSummary) => getListedFils(row, filter), [filter]);
+  const groups = useMonthGroups(rows, getIssueDate, getAmountFils);
+  const isFiltered = hasInvoices && (query !== '' || filter !== 'all');
   const createAction = {
     label: t('invoices.create'),
     onPress: () => router.push('/invoices/edit'),
   };
-
-  function clearFilters(): void {
-    setQuery('');
-    setFilter('all');
-  }
 
   return (
     <ListScreen
@@ -79,36 +73,41 @@ export function InvoicesScreen(): ReactNode {
         <>
           <SearchField
             value={query}
-            onChangeText={setQuery}
+            onChangeText={(text) => setFilters({ filter, query: text })}
             placeholder={t('invoices.searchPlaceholder')}
           />
-          <FilterChips rowsByFilter={rowsByFilter} value={filter} onChange={setFilter} />
+          <FilterChips
+            rowsByFilter={rowsByFilter}
+            value={filter}
+            onChange={(value) => setFilters({ filter: value, query })}
+          />
         </>
       }
       listHeader={
         <>
           <SyncBanner />
-          {filter !== 'all' && <OwedTotal invoices={rows} />}
+          {isUnpaidFilter(filter) && <OwedTotal invoices={rows} />}
         </>
       }
       listKey={filter}
       groups={groups}
       getRowKey={(invoice) => invoice.id}
-      renderRow={(invoice) => <InvoiceRow invoice={invoice} />}
+      renderRow={(invoice) => (
+        <InvoiceRow invoice={invoice} isBalanceShown={isUnpaidFilter(filter)} />
+      )}
       emptyState={{
         icon: 'document-text',
         title: t('invoices.empty.title'),
         message: t('invoices.empty.message'),
         action: createAction,
       }}
-      onClearFilters={isFiltered ? clearFilters : undefined}
+      onClearFilters={isFiltered ? () => setFilters({ filter: 'all', query: '' }) : undefined}
       createAction={createAction}
       onRefresh={refresh}
     />
   );
 }
 
-/** Rows show totals, so this is the sum that agrees with Home's outstanding and overdue figures. */
 function OwedTotal({ invoices }: { invoices: readonly InvoiceSummary[] }): ReactNode {
   const { t } = useTranslation();
   const owedFils = invoices.reduce((sum, invoice) => sum + calculateBalance(invoice), 0);

@@ -1,4 +1,5 @@
 export { InvoicePayments, QueuedPaymentNotice } from './invoice-payments';
+export { getLatestMethod } from './payment-form';
 export { ReceiptScreen } from './receipt-screen';
 export { buildReceiptShare } from './receipt-share';
 export { ReceiptSheet } from './receipt-sheet';

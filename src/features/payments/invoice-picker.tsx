@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ListRow } from '@/components/data/list-row';
 import { useSearch } from '@/components/data/use-search';
@@ -8,50 +8,26 @@ import { Badge } from '@/components/ui/badge';
 import { SearchField } from '@/components/ui/search-field';
 import { Avatar } from '@/components/ui/tile';
 import { getAmountSearchText } from '@/domain/money';
-import { sortByKey } from '@/domain/sorting';
 import { useTranslation } from '@/i18n';
-import {
-  calculatePayableBalance,
-  hasWaitingCommand,
-  type InvoiceSummary,
-  useRecords,
-  useToday,
-} from '@/sync';
+import { useToday } from '@/sync';
 
-interface PayableInvoice extends InvoiceSummary {
-  payableFils: number;
-}
+import type { PayableInvoice } from './use-payable-invoices';
 
 function getSearchText({ number, customerName, payableFils, totalFils }: PayableInvoice): string {
   const amounts = [payableFils, totalFils].map(getAmountSearchText);
   return [number, customerName, ...amounts].join(' ');
 }
 
-/** The invoices that accept a payment, earliest due date first. */
-function usePayableInvoices(customerId: string | undefined): PayableInvoice[] {
-  const invoices = useRecords('invoices');
-  const payments = useRecords('payments');
-  return useMemo(() => {
-    const payableInvoices = invoices.flatMap((invoice) => {
-      if (customerId && invoice.customerId !== customerId) return [];
-      const payableFils = calculatePayableBalance(invoice, payments);
-      const isPayable = payableFils > 0 && !hasWaitingCommand(invoice, 'invoice.void');
-      return isPayable ? { ...invoice, payableFils } : [];
-    });
-    return sortByKey(payableInvoices, (invoice) => invoice.dueDate + invoice.createdAt);
-  }, [invoices, payments, customerId]);
-}
-
 interface InvoicePickerProps {
-  customerId: string | undefined;
+  invoices: readonly PayableInvoice[];
   onSelect(invoiceId: string): void;
 }
 
-export function InvoicePicker({ customerId, onSelect }: InvoicePickerProps): ReactNode {
+export function InvoicePicker({ invoices, onSelect }: InvoicePickerProps): ReactNode {
   const { t, formatDate } = useTranslation();
   const today = useToday();
   const [query, setQuery] = useState('');
-  const rows = useSearch(usePayableInvoices(customerId), query, getSearchText);
+  const rows = useSearch(invoices, query, getSearchText);
   return (
     <ListScreen
       variant="editor"

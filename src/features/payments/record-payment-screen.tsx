@@ -6,6 +6,7 @@ import { useRecord } from '@/sync';
 
 import { InvoicePicker } from './invoice-picker';
 import { PaymentEditor } from './payment-editor';
+import { usePayableInvoices } from './use-payable-invoices';
 
 /** `paymentId` names a rejected payment to correct. Without `invoiceId`, the user picks one. */
 export function RecordPaymentScreen(): ReactNode {
@@ -14,11 +15,15 @@ export function RecordPaymentScreen(): ReactNode {
     customerId?: string;
     paymentId?: string;
   }>();
-  const [pickedInvoiceId, setPickedInvoiceId] = useState<string>();
+  const payableInvoices = usePayableInvoices(params.customerId);
+  // A customer with one unpaid invoice leaves nothing to pick.
+  const [pickedInvoiceId, setPickedInvoiceId] = useState(
+    params.customerId && payableInvoices.length === 1 ? payableInvoices[0]?.id : undefined,
+  );
   const invoiceId = params.invoiceId ?? pickedInvoiceId;
   const invoice = useRecord('invoices', invoiceId);
   if (!invoiceId) {
-    return <InvoicePicker customerId={params.customerId} onSelect={setPickedInvoiceId} />;
+    return <InvoicePicker invoices={payableInvoices} onSelect={setPickedInvoiceId} />;
   }
   if (!invoice) return <NotFoundScreen />;
   return (

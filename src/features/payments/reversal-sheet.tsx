@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { EditorSheet } from '@/components/form/editor-sheet';
 import { useSchemaForm } from '@/components/form/use-schema-form';
-import { Sheet } from '@/components/layout/sheet';
-import { DiscardSheet } from '@/components/layout/use-discard-guard';
-import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
@@ -23,7 +21,6 @@ export function ReversalSheet({ payment, onClose }: ReversalSheetProps): ReactNo
   const { t } = useTranslation();
   const { submit } = useOutbox();
   const today = useToday();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [defaultValues] = useState(
     () => findCommands(payment, 'payment.reverse')[0]?.command.body ?? { date: today, reason: '' },
   );
@@ -38,16 +35,12 @@ export function ReversalSheet({ payment, onClose }: ReversalSheetProps): ReactNo
   });
   const commonReasons = [t('payments.reversal.bouncedCheque'), t('payments.reversal.entryError')];
   return (
-    <Sheet
+    <EditorSheet
       title={t('payments.reversal.action')}
-      onClose={() => (form.state.isDefaultValue ? onClose() : setIsConfirmingDiscard(true))}
-      footer={
-        <Button
-          variant="danger"
-          label={t('payments.reversal.action')}
-          onPress={() => form.handleSubmit()}
-        />
-      }
+      form={form}
+      submitLabel={t('payments.reversal.action')}
+      submitVariant="danger"
+      onClose={onClose}
     >
       <Text color="muted">
         {t('payments.reversal.message', { amount: formatMoney(payment.amountFils) })}
@@ -78,9 +71,6 @@ export function ReversalSheet({ payment, onClose }: ReversalSheetProps): ReactNo
           />
         )}
       </form.AppField>
-      {isConfirmingDiscard && (
-        <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
-      )}
-    </Sheet>
+    </EditorSheet>
   );
 }

@@ -23,7 +23,7 @@ export function ShareButtons({ share }: { share: DocumentShare }): ReactNode {
           key={channel}
           isCompact
           variant="secondary"
-          className="flex-auto"
+          className="shrink grow"
           icon={icon}
           label={t(`sharing.${channel}`)}
           accessibilityLabel={t(labelKey)}

@@ -1,3 +1,4 @@
+import { getTradeName } from '@/domain/trade-name';
 import type { Translator } from '@/i18n/translator';
 
 import type { InvoiceParties } from './use-invoice-parties';
@@ -16,7 +17,7 @@ export function buildShareMessage(
   { seller, customer, recipient }: InvoiceParties,
   { t, language }: Translator,
 ): Pick<DocumentShare, 'recipient' | 'subject' | 'text'> {
-  const business = (language === 'ar' && seller.tradeNameArabic) || seller.tradeName;
+  const business = getTradeName(seller, language);
   const paragraphs = [
     customer ? t('sharing.greetingWithName', { name: customer.name }) : t('sharing.greeting'),
     sentences.filter(Boolean).join(' '),

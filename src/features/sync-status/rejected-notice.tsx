@@ -12,16 +12,10 @@ interface RejectedNoticeProps {
   title?: string;
   /** Omit it inside the record's own editor. */
   onEdit?(): void;
-  onDiscarded?(): void;
 }
 
 /** Why the server refused a change, with the ways to resolve it. */
-export function RejectedNotice({
-  command,
-  title,
-  onEdit,
-  onDiscarded,
-}: RejectedNoticeProps): ReactNode {
+export function RejectedNotice({ command, title, onEdit }: RejectedNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { discard, retry } = useOutbox();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -31,7 +25,6 @@ export function RejectedNotice({
   async function discardCommand(): Promise<void> {
     await discard(commandId);
     setIsConfirmingDiscard(false);
-    onDiscarded?.();
   }
 
   const actions = [

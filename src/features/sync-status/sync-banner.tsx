@@ -29,9 +29,9 @@ export function SyncBanner(): ReactNode {
       />
     );
   if (isOnline) return null;
-  const message =
-    pendingCount > 0
-      ? t('syncStatus.offlineWithChanges', { count: pendingCount })
-      : t('syncStatus.offline');
-  return <Notice icon="cloud-offline-outline" message={message} />;
+  if (pendingCount === 0) {
+    return <Notice icon="cloud-offline-outline" message={t('syncStatus.offline')} />;
+  }
+  const message = t('syncStatus.offlineWithChanges', { count: pendingCount });
+  return <Notice icon="cloud-offline-outline" message={message} actions={actions} />;
 }

@@ -5,21 +5,22 @@ import { EmptyState } from '@/components/data/empty-state';
 import { ListRow } from '@/components/data/list-row';
 import { Screen } from '@/components/layout/screen';
 import { Section } from '@/components/layout/section';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Tile } from '@/components/ui/tile';
-import { formatMoney } from '@/domain/money';
 import { useTranslation } from '@/i18n';
 import {
-  type Command,
   type QueuedCommand,
   type RecordReference,
   useCommands,
   useLostDocuments,
+  useRecord,
   useRefresh,
 } from '@/sync';
 
+import { getCommandDetail } from './command-details';
 import { RejectedNotice } from './rejected-notice';
 
 function getRecordHref({ type, id }: RecordReference): Href {
@@ -29,56 +30,32 @@ function getRecordHref({ type, id }: RecordReference): Href {
   return `/${type}/edit?id=${id}`;
 }
 
-/** The name or amount by which the owner recognises a command. */
-function getCommandDetail(command: Command): string | null {
-  if (!('body' in command)) return null;
-  const { body } = command;
-  if ('name' in body) return body.name;
-  if ('amountFils' in body) return formatMoney(body.amountFils);
-  if ('netFils' in body) return formatMoney(body.netFils);
-  if ('expectedTotalFils' in body && body.expectedTotalFils)
-    return formatMoney(body.expectedTotalFils);
-  return null;
-}
-
 /** Every change that the server has not confirmed, and what a server restore lost. */
 export function SyncScreen(): ReactNode {
-  const { t, joinParts } = useTranslation();
+  const { t } = useTranslation();
   const { refresh } = useRefresh();
   const commands = useCommands();
   const { documents } = useLostDocuments();
   const rejectedCommands = commands.filter(({ state }) => state === 'rejected');
   const waitingCommands = commands.filter(({ state }) => state !== 'rejected');
-
-  function describeCommand({ command }: QueuedCommand): string {
-    return joinParts(t(`syncStatus.operations.${command.operation}`), getCommandDetail(command));
-  }
-
   return (
     <Screen title={t('syncStatus.title')} onRefresh={refresh}>
       {documents.length > 0 && <LostDocuments />}
-      {rejectedCommands.map((command) => {
-        const { commandId, record } = command;
-        return (
-          <RejectedNotice
-            key={commandId}
-            command={command}
-            title={describeCommand(command)}
-            onEdit={record ? () => router.push(getRecordHref(record)) : undefined}
-          />
-        );
-      })}
-      {waitingCommands.length > 0 && (
-        <RowCard>
-          {waitingCommands.map((command) => (
-            <ListRow
-              key={command.commandId}
-              leading={<Tile icon="cloud-upload-outline" />}
-              title={describeCommand(command)}
-              subtitle={t(command.state === 'held' ? 'syncStatus.held' : 'syncStatus.pending')}
-            />
+      {rejectedCommands.length > 0 && (
+        <Section title={t('syncStatus.rejected')}>
+          {rejectedCommands.map((queued) => (
+            <RejectedCommand key={queued.commandId} queued={queued} />
           ))}
-        </RowCard>
+        </Section>
+      )}
+      {waitingCommands.length > 0 && (
+        <Section title={t('syncStatus.pending')}>
+          <RowCard>
+            {waitingCommands.map((queued) => (
+              <WaitingCommand key={queued.commandId} queued={queued} />
+            ))}
+          </RowCard>
+        </Section>
       )}
       {commands.length + documents.length === 0 && (
         <EmptyState
@@ -89,6 +66,46 @@ export function SyncScreen(): ReactNode {
         />
       )}
     </Screen>
+  );
+}
+
+/** What the command does, and the invoice, name or amount that it concerns. */
+function useCommandText({ command, record }: QueuedCommand): { title: string; details: string } {
+  const { t, joinParts } = useTranslation();
+  const invoice = useRecord('invoices', record?.type === 'invoices' ? record.id : null);
+  return {
+    title: t(`syncStatus.operations.${command.operation}`),
+    details: joinParts(
+      invoice && (invoice.number ?? invoice.customerName ?? t('common.walkInCustomer')),
+      getCommandDetail(command, t),
+    ),
+  };
+}
+
+function RejectedCommand({ queued }: { queued: QueuedCommand }): ReactNode {
+  const { joinParts } = useTranslation();
+  const { title, details } = useCommandText(queued);
+  const { record } = queued;
+  return (
+    <RejectedNotice
+      command={queued}
+      title={joinParts(title, details)}
+      onEdit={record ? () => router.push(getRecordHref(record)) : undefined}
+    />
+  );
+}
+
+function WaitingCommand({ queued }: { queued: QueuedCommand }): ReactNode {
+  const { t } = useTranslation();
+  const { title, details } = useCommandText(queued);
+  const isHeld = queued.state === 'held';
+  return (
+    <ListRow
+      leading={<Tile icon="cloud-upload-outline" />}
+      title={title}
+      subtitle={details}
+      badge={isHeld && <Badge tone="warning" label={t('syncStatus.onHold')} />}
+    />
   );
 }
 

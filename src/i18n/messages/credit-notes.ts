@@ -110,9 +110,9 @@ export const creditNotes = defineMessages(
     vat: 'الضريبة المخصومة',
     total: 'إجمالي الإشعار',
     balanceAfter: 'المتبقي بعد الإشعار',
-    refund: 'المبلغ المردود',
+    refund: 'المبلغ المسترد',
     refundMethod: 'طريقة ردّ المبلغ',
-    refundNotice: 'سبق أن دفع العميل %{amount} من هذه القيمة، فيُسجَّل مبلغًا مردودًا له.',
+    refundNotice: 'سبق أن دفع العميل %{amount} من هذه القيمة، فيُسجَّل مبلغًا مستردًا.',
     confirmTitle: 'هل تريد إصدار هذا الإشعار الدائن؟',
     confirmMessage: 'يخفّض الإشعار قيمة %{number} ويأخذ رقمًا خاصًا به، ولا يمكن تعديله أو حذفه.',
     nothingLeft: {

@@ -10,7 +10,6 @@ export const customers = defineMessages(
     pick: 'Choose a customer',
     pickEmpty: 'No customers yet. Add your first one above.',
     trnHint: 'Only if the customer is registered for VAT.',
-    trn: 'TRN %{trn}',
     filters: { all: 'All', owing: 'Owes you', archived: 'Archived' },
     totalOwed: 'Total owed to you',
     invoiceCount: { one: '1 invoice', other: '%{count} invoices' },
@@ -85,7 +84,6 @@ export const customers = defineMessages(
       sendEmail: 'Send by email',
       hint: 'You can edit the message before you send it.',
       subject: 'Payment reminder from %{business}',
-      greeting: 'Hello %{name},',
       body: 'We hope you are well. This is a friendly reminder that %{amount} is outstanding:',
       invoice: '• %{number}: %{amount}, due %{date}',
       moreInvoices: {
@@ -105,7 +103,6 @@ export const customers = defineMessages(
     pick: 'اختر العميل',
     pickEmpty: 'لا يوجد عملاء بعد. أضف أول عميل من الأعلى.',
     trnHint: 'فقط إذا كان العميل مسجلًا في ضريبة القيمة المضافة.',
-    trn: 'الرقم الضريبي %{trn}',
     filters: { all: 'الكل', owing: 'عليهم مستحقات', archived: 'المؤرشفون' },
     totalOwed: 'إجمالي المستحق لك',
     invoiceCount: {
@@ -132,7 +129,7 @@ export const customers = defineMessages(
       },
       owing: {
         title: 'لا مستحقات على عملائك',
-        message: 'سيظهر هنا العملاء الذين لديهم فواتير غير مسدَّدة.',
+        message: 'سيظهر هنا العملاء الذين لديهم فواتير غير مسددة.',
       },
       archived: {
         title: 'لا يوجد عملاء مؤرشفون',
@@ -149,7 +146,7 @@ export const customers = defineMessages(
       newInvoice: 'فاتورة جديدة',
       recordPayment: 'تسجيل دفعة',
       invoices: 'الفواتير',
-      unpaidInvoices: 'فواتير غير مسدَّدة',
+      unpaidInvoices: 'فواتير غير مسددة',
       otherInvoices: 'فواتير أخرى',
       noInvoices: 'لا توجد فواتير بعد',
       noInvoicesMessage: 'ستظهر فواتير هذا العميل هنا.',
@@ -189,7 +186,6 @@ export const customers = defineMessages(
       sendEmail: 'إرسال بالبريد',
       hint: 'يمكنك تعديل الرسالة قبل إرسالها.',
       subject: 'تذكير بالسداد من %{business}',
-      greeting: 'مرحبًا %{name}،',
       body: 'نتمنى أن تكونوا بخير. نودّ تذكيركم بلطف بأن المبلغ المتبقي هو %{amount}:',
       invoice: '• %{number}: %{amount}، تاريخ الاستحقاق %{date}',
       moreInvoices: {

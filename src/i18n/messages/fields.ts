@@ -8,6 +8,7 @@ export const fields = defineMessages(
     phone: 'Phone',
     address: 'Address',
     trn: 'TRN',
+    trnValue: 'TRN %{trn}',
     trnPlaceholder: '15 digits',
     trnHint: 'TRNs usually start with 1 and end with 03. Check it against the VAT certificate.',
     date: 'Date',
@@ -23,6 +24,7 @@ export const fields = defineMessages(
     phone: 'الهاتف',
     address: 'العنوان',
     trn: 'رقم التسجيل الضريبي',
+    trnValue: 'الرقم الضريبي %{trn}',
     // Isolated as right-to-left, because the field itself reads left to right.
     trnPlaceholder: '\u206715 رقمًا\u2069',
     trnHint: 'يبدأ رقم التسجيل الضريبي عادةً بالرقم 1 وينتهي بـ 03. طابقه مع شهادة التسجيل.',

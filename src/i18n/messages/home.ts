@@ -2,7 +2,6 @@ import { defineMessages } from '../define-messages';
 
 export const home = defineMessages(
   {
-    trn: 'TRN %{trn}',
     settings: 'Settings',
     outstanding: 'Outstanding',
     overdue: { one: '1 overdue · %{amount}', other: '%{count} overdue · %{amount}' },
@@ -19,7 +18,6 @@ export const home = defineMessages(
     },
   },
   {
-    trn: 'الرقم الضريبي %{trn}',
     settings: 'الإعدادات',
     outstanding: 'المبالغ المستحقة',
     overdue: {
@@ -34,7 +32,7 @@ export const home = defineMessages(
     recordPayment: 'تسجيل دفعة',
     addExpense: 'إضافة مصروف',
     whoOwesYou: 'مستحقات العملاء',
-    nobodyOwes: { title: 'لا مستحقات على أحد', message: 'ستظهر الفواتير غير المسدَّدة هنا.' },
+    nobodyOwes: { title: 'لا مستحقات على أحد', message: 'ستظهر الفواتير غير المسددة هنا.' },
     empty: {
       title: 'أنشئ فاتورتك الأولى.',
       message: 'أضف ما بعته، ثم أرسلها إلى عميلك عبر واتساب أو البريد.',

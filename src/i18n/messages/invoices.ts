@@ -7,6 +7,7 @@ export const invoices = defineMessages(
     searchPlaceholder: 'Number, customer or amount',
     unpaid: 'Unpaid',
     noNumber: 'No number yet',
+    rowTotal: 'Total %{amount}',
     empty: {
       title: 'Create your first invoice',
       message: 'Bill a customer in under a minute, then send the PDF on WhatsApp or by email.',
@@ -95,6 +96,7 @@ export const invoices = defineMessages(
     searchPlaceholder: 'الرقم أو العميل أو المبلغ',
     unpaid: 'غير مسددة',
     noNumber: 'بلا رقم بعد',
+    rowTotal: 'الإجمالي %{amount}',
     empty: {
       title: 'أنشئ فاتورتك الأولى',
       message: 'أصدر فاتورة لعميلك في أقل من دقيقة، ثم أرسلها عبر واتساب أو البريد.',
@@ -123,7 +125,7 @@ export const invoices = defineMessages(
       total: 'الإجمالي',
       paid: 'دُفع %{paid} من %{total}',
       credited: 'الإشعارات الدائنة',
-      refunded: 'المردود للعميل',
+      refunded: 'المبلغ المسترد',
       draft: 'لم تصدر بعد، فما زال بإمكانك تعديلها.',
       void: 'أُلغيت في %{date}. تحتفظ برقمها ولا تدخل في تقاريرك.',
     },
@@ -144,7 +146,7 @@ export const invoices = defineMessages(
       deleteMessage: 'ليس لها رقم بعد، فلن يترك حذفها فجوة في تسلسل فواتيرك.',
       deleted: 'حُذفت المسودة',
     },
-    duplicate: 'تكرار',
+    duplicate: 'إنشاء نسخة',
     duplicateHint: 'ابدأ فاتورة جديدة بالبنود نفسها',
     creditHint: 'ألغِها أو خفّض قيمتها، مع ردّ المبلغ عند الحاجة',
     void: {
@@ -158,7 +160,7 @@ export const invoices = defineMessages(
       refusedTitle: 'لا يمكن إلغاء هذه الفاتورة',
       recommendedTitle: 'ننصح بإصدار إشعار دائن بدلًا من ذلك',
       hasPayments:
-        'عليها دفعة مسجلة. أصدر إشعارًا دائنًا لإلغائها وردّ المبلغ للعميل، أو اعكس الدفعة إن لم يصلك المبلغ.',
+        'عليها دفعة مسجلة. أصدر إشعارًا دائنًا لإلغائها وردّ المبلغ للعميل، أو ألغِ الدفعة إن لم يصلك المبلغ.',
       hasCreditNotes: 'عليها إشعار دائن. أصدر إشعارًا آخر لإلغاء ما تبقى منها.',
       isFiled: 'هي ضمن إقرار ضريبي مقدَّم. أصدر إشعارًا دائنًا لإلغائها.',
       isShared: 'سبق أن شاركت هذه الفاتورة، فقد تكون لدى عميلك نسخة منها.',

@@ -103,19 +103,19 @@ export const payments = defineMessages(
       sendOnWhatsApp: 'إرسال السند عبر واتساب',
     },
     reversal: {
-      action: 'عكس الدفعة',
+      action: 'إلغاء الدفعة',
       hint: 'لشيك مرتجع أو خطأ في الإدخال',
       message:
-        'سيعود مبلغ %{amount} مستحقًا. يحتفظ السند برقمه ويظهر عليه أنه معكوس. لا يمكن التراجع عن ذلك.',
+        'سيعود مبلغ %{amount} مستحقًا. يحتفظ السند برقمه ويظهر عليه أنه ملغى. لا يمكن التراجع عن ذلك.',
       reason: 'السبب',
       bouncedCheque: 'شيك مرتجع',
       entryError: 'خطأ في الإدخال',
-      reversed: 'معكوس',
-      reversedOn: 'عُكست الدفعة في %{date}',
-      done: 'عُكست الدفعة',
-      queued: 'ستُعكس عند الاتصال',
+      reversed: 'ملغى',
+      reversedOn: 'أُلغيت الدفعة في %{date}',
+      done: 'أُلغيت الدفعة',
+      queued: 'ستُلغى عند الاتصال',
       queuedMessage: 'تبقى الدفعة محتسبة حتى ذلك الحين. السبب: %{reason}',
-      rejected: 'لم تُعكس الدفعة: %{reason}',
+      rejected: 'لم تُلغَ الدفعة: %{reason}',
     },
     share: {
       subject: 'سند القبض %{number} من %{business}',
@@ -124,7 +124,7 @@ export const payments = defineMessages(
       balance: 'المتبقي بعد هذه الدفعة %{balance}.',
       settled: 'وبهذه الدفعة سُددت الفاتورة بالكامل.',
       reversed:
-        'عُكست الدفعة البالغة %{amount} عن الفاتورة %{invoiceNumber}، ونرفق لكم سند القبض %{number} بعد تحديثه.',
+        'أُلغيت الدفعة البالغة %{amount} عن الفاتورة %{invoiceNumber}، ونرفق لكم سند القبض %{number} بعد تحديثه.',
     },
   },
 );

@@ -2,12 +2,13 @@ import { defineMessages } from '../define-messages';
 
 export const syncStatus = defineMessages(
   {
-    title: 'Waiting to sync',
+    title: 'Sync status',
     offline: 'You’re offline. Keep working: changes sync when you’re back.',
     offlineWithChanges: {
       one: 'You’re offline. 1 change will sync when you’re back.',
       other: 'You’re offline. %{count} changes will sync when you’re back.',
     },
+    unsyncedChanges: { one: '1 change has not synced', other: '%{count} changes have not synced' },
     rejectedChanges: {
       one: '1 change could not be saved.',
       other: '%{count} changes could not be saved.',
@@ -19,6 +20,7 @@ export const syncStatus = defineMessages(
     pending: 'Not synced yet',
     rejected: 'Not saved',
     seePlans: 'See plans',
+    onHold: 'On hold',
     held: 'Waiting for another change that could not be saved.',
     discardTitle: 'Discard this change?',
     discardMessage: 'It was never saved, and it will be removed from this phone.',
@@ -54,7 +56,7 @@ export const syncStatus = defineMessages(
     },
   },
   {
-    title: 'بانتظار المزامنة',
+    title: 'حالة المزامنة',
     offline: 'أنت غير متصل. تابع عملك، وستُزامَن التغييرات عند عودة الاتصال.',
     offlineWithChanges: {
       one: 'أنت غير متصل. تغيير واحد بانتظار عودة الاتصال.',
@@ -62,6 +64,13 @@ export const syncStatus = defineMessages(
       few: 'أنت غير متصل. %{count} تغييرات بانتظار عودة الاتصال.',
       many: 'أنت غير متصل. %{count} تغييرًا بانتظار عودة الاتصال.',
       other: 'أنت غير متصل. %{count} تغيير بانتظار عودة الاتصال.',
+    },
+    unsyncedChanges: {
+      one: 'تغيير واحد لم يُزامَن',
+      two: 'تغييران لم يُزامَنا',
+      few: '%{count} تغييرات لم تُزامَن',
+      many: '%{count} تغييرًا لم يُزامَن',
+      other: '%{count} تغيير لم يُزامَن',
     },
     rejectedChanges: {
       one: 'تعذّر حفظ تغيير واحد.',
@@ -77,6 +86,7 @@ export const syncStatus = defineMessages(
     pending: 'بانتظار المزامنة',
     rejected: 'لم يُحفظ',
     seePlans: 'عرض الباقات',
+    onHold: 'معلَّق',
     held: 'بانتظار تغيير آخر تعذّر حفظه.',
     discardTitle: 'هل تريد تجاهل هذا التغيير؟',
     discardMessage: 'لم يُحفظ هذا التغيير، وسيُزال من هذا الهاتف.',
@@ -109,7 +119,7 @@ export const syncStatus = defineMessages(
         void: 'إلغاء فاتورة',
         markShared: 'تسجيل مشاركة الفاتورة',
       },
-      payment: { record: 'دفعة', reverse: 'عكس دفعة' },
+      payment: { record: 'دفعة', reverse: 'إلغاء دفعة' },
       creditNote: { issue: 'إشعار دائن' },
       media: { upload: 'صورة' },
     },

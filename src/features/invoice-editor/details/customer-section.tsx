@@ -82,7 +82,7 @@ function SelectedCustomer({
         <ListRow
           leading={<Avatar name={customer.name} />}
           title={customer.name}
-          subtitle={trn ? t('editor.customer.trn', { trn }) : contact}
+          subtitle={trn ? t('fields.trnValue', { trn }) : contact}
           onPress={onPress}
         />
       </View>

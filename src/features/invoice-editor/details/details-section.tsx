@@ -10,7 +10,7 @@ import { useDraftContext, useEditorValue } from '../editor-context';
 import { getDates } from '../model/draft-rules';
 import { DatesSheet, LateNotice } from './dates-sheet';
 import { DesignSheet } from './design-sheet';
-import { PaymentSheet } from './payment-choice';
+import { PaymentSheet, usePaidLabel } from './payment-choice';
 
 /** The fields that most invoices leave at their defaults, each collapsed to one row. */
 export function DetailsSection(): ReactNode {
@@ -20,6 +20,7 @@ export function DetailsSection(): ReactNode {
   const customDates = useEditorValue(({ draft }) => draft.customDates);
   const templateId = useEditorValue(({ draft }) => draft.templateId);
   const paymentMethod = useEditorValue(({ draft }) => draft.payment?.method);
+  const paidLabel = usePaidLabel();
   const [openSheet, setOpenSheet] = useState<'dates' | 'design' | 'payment' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -29,7 +30,7 @@ export function DetailsSection(): ReactNode {
     dueDate: formatDate(dueDate, 'dayMonth'),
   });
   const paymentText = paymentMethod
-    ? joinParts(t('editor.payment.paidNow'), t(`common.paymentMethod.${paymentMethod}`))
+    ? joinParts(paidLabel, t(`common.paymentMethod.${paymentMethod}`))
     : t('editor.payment.payLater');
   return (
     <>

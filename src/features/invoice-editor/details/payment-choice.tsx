@@ -8,13 +8,22 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { PAYMENT_METHODS } from '@/domain/enums';
 import { MAX_NAME_LENGTH } from '@/domain/input-limits';
+import { getLatestMethod } from '@/features/payments';
 import { useTranslation } from '@/i18n';
+import { useRecords } from '@/sync';
 
-import { useEditor, useEditorValue } from '../editor-context';
-import type { DraftPayment } from '../model/draft';
+import { useDraftContext, useEditor, useEditorValue } from '../editor-context';
+import { getDates } from '../model/draft-rules';
 import { LimitedInput } from './limited-input';
 
-const DEFAULT_PAYMENT: DraftPayment = { method: 'cash', reference: '' };
+/** "Paid now", or the day on which the payment of a back-dated invoice is recorded. */
+export function usePaidLabel(): string {
+  const { t, formatDate } = useTranslation();
+  const context = useDraftContext();
+  const issueDate = useEditorValue(({ draft }) => getDates(draft, context).issueDate);
+  if (issueDate === context.today) return t('editor.payment.paidNow');
+  return t('editor.payment.paidOn', { date: formatDate(issueDate, 'dayMonth') });
+}
 
 export function PaymentSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -37,17 +46,20 @@ export function PaymentChoice(): ReactNode {
   const { t } = useTranslation();
   const { store } = useEditor();
   const payment = useEditorValue(({ draft }) => draft.payment);
+  const paidLabel = usePaidLabel();
+  const payments = useRecords('payments');
+  const createPayment = () => ({ method: getLatestMethod(payments), reference: '' });
   return (
     <>
       <SegmentedControl
         label={t('editor.payment.title')}
         options={[
           { value: false, label: t('editor.payment.payLater') },
-          { value: true, label: t('editor.payment.paidNow') },
+          { value: true, label: paidLabel },
         ]}
         value={payment !== null}
         onChange={(isPaid) =>
-          store.updateDraft({ payment: isPaid ? (payment ?? DEFAULT_PAYMENT) : null })
+          store.updateDraft({ payment: isPaid ? (payment ?? createPayment()) : null })
         }
       />
       {payment && (

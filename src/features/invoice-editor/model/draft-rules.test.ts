@@ -103,6 +103,15 @@ describe('buildIssueInput', () => {
     });
   });
 
+  it('dates the payment of a back-dated invoice on its issue date', () => {
+    const draft = buildEditorDraft({
+      customDates: changeDate(TODAY_DATES, 'issueDate', '2027-01-08'),
+      payment: { method: 'cash', reference: '' },
+    });
+
+    expect(buildIssueInput(draft, buildContext(), 'payment-1').payment?.date).toBe('2027-01-08');
+  });
+
   it('omits a customer that was deleted', () => {
     const draft = buildEditorDraft({ customerId: 'deleted-customer' });
 

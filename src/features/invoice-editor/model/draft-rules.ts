@@ -100,7 +100,10 @@ export function buildInvoiceInput(draft: Draft, context: DraftContext): Required
   };
 }
 
-/** `paymentId` is used only when the draft is "Paid now". */
+/**
+ * `paymentId` is used only when the draft is "Paid now". The payment takes the issue date, because a
+ * back-dated paid sale was paid on the day of the sale.
+ */
 export function buildIssueInput(
   draft: Draft,
   context: DraftContext,
@@ -113,7 +116,7 @@ export function buildIssueInput(
     payment: draft.payment && {
       id: paymentId,
       amountFils: totalFils,
-      date: context.today,
+      date: getDates(draft, context).issueDate,
       method: draft.payment.method,
       reference: draft.payment.reference.trim() || null,
     },
