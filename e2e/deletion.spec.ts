@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { translators } from '@/i18n/translator';
 
-import { openRestoreOffer } from './support/deletion';
+import { openRestoreOffer, queueUnsyncedSupplier } from './support/deletion';
 import { expect, getVisibleText, signIn, test } from './support/fixtures';
 
 const { t } = translators.en;
@@ -41,14 +41,26 @@ test('restoring at sign-in brings the records back', async ({ page, account }) =
   await expect(getVisibleText(page, /INV-00001/).first()).toBeVisible();
 });
 
-test('declining clears a second phone and keeps the deletion', async ({ page, account }) => {
+test('a second phone is cleared at once', async ({ page, account }) => {
   const { id } = await account.sendRequest<{ id: string }>('GET', '/account');
   await signIn(page, account.email);
+
   await account.sendRequest('DELETE', '/account');
+
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await expect.poll(() => readSecureValues(page)).not.toContain(id);
+});
+
+test('declining to restore clears a phone with unsynced changes', async ({ page, account }) => {
+  const { id } = await account.sendRequest<{ id: string }>('GET', '/account');
+  await signIn(page, account.email);
+  await queueUnsyncedSupplier(page, t);
+  await account.sendRequest('DELETE', '/account');
+  await page.unrouteAll();
+  await expect(getVisibleText(page, t('auth.sessionExpired'))).toBeVisible({ timeout: 30_000 });
   await openRestoreOffer(page, account.email, t);
 
-  await page.getByRole('button', { name: 'Go on with deletion' }).click();
+  await page.getByRole('button', { name: 'Continue with deletion' }).click();
 
   await expect.poll(() => readSecureValues(page)).not.toContain(id);
-  await openRestoreOffer(page, account.email, t);
 });

@@ -1,7 +1,7 @@
 import { TestAccount } from '@test/test-account';
 
 import { defineCaptures } from '../support/capture';
-import { openRestoreOffer } from '../support/deletion';
+import { openRestoreOffer, queueUnsyncedSupplier } from '../support/deletion';
 import { getApiUrl, signIn } from '../support/fixtures';
 
 defineCaptures('deletion', async ({ page, language, t, capture }) => {
@@ -12,12 +12,7 @@ defineCaptures('deletion', async ({ page, language, t, capture }) => {
   await page.getByText(t('deletion.duty.title')).waitFor();
   await capture('deletion');
 
-  await page.route(/\/items\/[0-9a-f-]{36}$/, (route) => route.fulfill({ status: 503 }));
-  await page.goto('/items/edit');
-  await page.getByRole('textbox').first().fill('Consultation');
-  await page.getByLabel(t('fields.unitPrice')).fill('100');
-  await pressButton(t('common.save'));
-  await page.getByRole('tablist').waitFor();
+  await queueUnsyncedSupplier(page, t);
   await page.goto('/settings/delete-account');
   await page.getByText(t('deletion.unsyncedDetail')).waitFor();
   await page.context().setOffline(true);

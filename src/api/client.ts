@@ -1,7 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { ApiError, NetworkError } from './errors';
-import type { paths } from './schema';
+import { ApiError, type ApiErrorCode, NetworkError } from './errors';
+import type { ErrorBody, paths } from './schema';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 
@@ -16,7 +16,7 @@ export interface ApiClientOptions {
   timeoutMs?: number;
   /** Aborts every request of the client. */
   signal?: AbortSignal;
-  onUnauthorized?(): void;
+  onUnauthorized?(code: ApiErrorCode): void;
 }
 
 interface ApiResult<Data> {
@@ -27,6 +27,14 @@ interface ApiResult<Data> {
 
 export function createAuthorizationHeaders(token: string | null): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+async function readErrorCode(response: Response): Promise<ApiErrorCode> {
+  const body: Partial<ErrorBody> | null = await response
+    .clone()
+    .json()
+    .catch(() => null);
+  return body?.code ?? 'UNKNOWN';
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
@@ -40,7 +48,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const response = await fetch(request, { signal }).catch((cause: unknown) => {
       throw new NetworkError(cause);
     });
-    if (response.status === 401) options.onUnauthorized?.();
+    if (response.status === 401) options.onUnauthorized?.(await readErrorCode(response));
     return response;
   }
 

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -16,11 +17,14 @@ from dirhami.errors import ErrorCode, UnauthenticatedError
 
 SESSION_LIFETIME = timedelta(days=365)
 JWT_ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 4096
 
 SELECT_SESSION_STATE = (
     select(SessionRow.expires_at, UserRow.deletion_requested_at)
-    .join_from(SessionRow, UserRow)
-    .where(SessionRow.user_id == bindparam("user_id"), SessionRow.id == bindparam("id"))
+    .outerjoin_from(
+        UserRow, SessionRow, (SessionRow.user_id == UserRow.id) & (SessionRow.id == bindparam("id"))
+    )
+    .where(UserRow.id == bindparam("user_id"))
 )
 
 
@@ -39,22 +43,31 @@ def create_session(session: AsyncSession, context: AppContext, user_id: UUID) ->
     return jwt.encode(claims, context.settings.session_secret.get_secret_value(), JWT_ALGORITHM)
 
 
-async def authenticate_token(
-    context: AppContext, token: str, *, allow_pending_deletion: bool = False
-) -> ActiveSession:
-    secret = context.settings.session_secret.get_secret_value()
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
+def decode_token(token: str, secret: str) -> tuple[UUID, UUID]:
+    """Return the user id and session id. Expiry and revocation are in the row, not the token."""
     try:
         claims = jwt.decode(token, secret, [JWT_ALGORITHM], options={"require": ["sub", "sid"]})
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "token is invalid") from error
-    user_id, session_id = UUID(claims["sub"]), UUID(claims["sid"])
-    async with context.database.read() as session:
+    return UUID(claims["sub"]), UUID(claims["sid"])
+
+
+async def authenticate_token(
+    context: AppContext, token: str, *, allow_pending_deletion: bool = False
+) -> ActiveSession:
+    user_id, session_id = decode_token(token, context.settings.session_secret.get_secret_value())
+    async with context.database.connect() as connection:
         parameters = {"user_id": user_id, "id": session_id}
-        state = (await session.execute(SELECT_SESSION_STATE, parameters)).one_or_none()
-    if state is None or state.expires_at <= context.get_now():
-        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "session is revoked or expired")
+        state = (await connection.execute(SELECT_SESSION_STATE, parameters)).one_or_none()
+    # A phone clears its data on ACCOUNT_DELETED. A missing user never gives that code, because a
+    # restored backup can lack an account whose only copy is on the phone.
+    if state is None:
+        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, f"user_id={user_id} does not exist")
     if state.deletion_requested_at is not None and not allow_pending_deletion:
-        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "account is pending deletion")
+        raise UnauthenticatedError(ErrorCode.ACCOUNT_DELETED, "account is pending deletion")
+    if state.expires_at is None or state.expires_at <= context.get_now():
+        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "session is revoked or expired")
     return ActiveSession(user_id=user_id, id=session_id)
 
 

@@ -19,6 +19,14 @@ async def test_deletion_revokes_every_session(app, owner, other_owner):
     assert (await other_owner.get("/account")).status_code == 200
 
 
+async def test_deletion_is_reported_to_another_phone(app, owner):
+    second_phone = await sign_in(app, owner.email)
+
+    await owner.delete("/account")
+
+    assert read_error(await second_phone.get("/changes")) == (401, "ACCOUNT_DELETED")
+
+
 async def test_deletion_closes_socket_of_another_phone(app, owner):
     second_phone = await sign_in(app, owner.email)
     async with (

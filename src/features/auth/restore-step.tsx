@@ -40,7 +40,7 @@ export function RestoreStep({
   async function decline(): Promise<void> {
     // An unrevoked token is harmless: the purge or a restore removes it.
     api.POST('/auth/sign-out', { headers }).catch(() => undefined);
-    // This phone still holds the records if the account was deleted from another one.
+    // A phone with unsynced changes keeps its records when another phone deletes the account.
     if (userId === account.id) await signOut();
     onDecline();
   }

@@ -24,7 +24,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactNode {
       {hasUnsyncedChanges && (
         <Notice
           tone="danger"
-          title={t('settings.signOut.unsynced', { count: unsyncedCount })}
+          title={t('syncStatus.unsyncedChanges', { count: unsyncedCount })}
           message={t('settings.signOut.unsyncedDetail')}
         />
       )}

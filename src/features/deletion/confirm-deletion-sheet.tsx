@@ -62,7 +62,7 @@ export function ConfirmDeletionSheet({ onClose }: { onClose(): void }): ReactNod
       {unsyncedCount > 0 && (
         <Notice
           tone="danger"
-          title={t('deletion.unsynced', { count: unsyncedCount })}
+          title={t('syncStatus.unsyncedChanges', { count: unsyncedCount })}
           message={t('deletion.unsyncedDetail')}
         />
       )}

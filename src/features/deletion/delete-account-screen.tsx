@@ -44,7 +44,7 @@ export function DeleteAccountScreen(): ReactNode {
       {unsyncedCount > 0 && (
         <Notice
           tone="danger"
-          title={t('deletion.unsynced', { count: unsyncedCount })}
+          title={t('syncStatus.unsyncedChanges', { count: unsyncedCount })}
           message={t('deletion.unsyncedDetail')}
           actions={[{ label: t('deletion.review'), onPress: () => router.push('/sync') }]}
         />

@@ -9,6 +9,7 @@ import { useTranslation } from '@/i18n';
 const TOPICS = [
   { name: 'access', icon: 'person-outline' },
   { name: 'encryption', icon: 'key-outline' },
+  { name: 'phone', icon: 'phone-portrait-outline' },
   { name: 'tracking', icon: 'eye-off-outline' },
   { name: 'deletion', icon: 'download-outline' },
 ] as const;

@@ -10,17 +10,14 @@ export const deletion = defineMessages(
       download: 'Download your archive',
       detail: 'Free. Every record and photo in one file.',
     },
-    unsynced: {
-      one: '1 change has not synced',
-      other: '%{count} changes have not synced',
-    },
     unsyncedDetail:
       'Unsynced changes are not in the archive, and restoring will not bring them back.',
     review: 'See the changes',
     effects: {
       title: 'What happens',
       now: 'Right away',
-      nowDetail: 'You are signed out on every phone, and this phone is cleared.',
+      nowDetail:
+        'You are signed out everywhere and this phone is cleared. So is any other phone that connects within 29 days and has no unsynced changes.',
       restore: 'For 29 days',
       restoreDetail: 'You can change your mind: sign in and choose to restore the account.',
       purge: 'Within 30 days',
@@ -42,7 +39,7 @@ export const deletion = defineMessages(
       erasedOn: 'Will be erased on',
       detail: 'Restoring cancels the deletion and brings back your records as you left them.',
       action: 'Restore my account',
-      decline: 'Go on with deletion',
+      decline: 'Continue with deletion',
     },
   },
   {
@@ -54,19 +51,13 @@ export const deletion = defineMessages(
       download: 'تنزيل أرشيفك',
       detail: 'مجانًا. كل السجلات والصور في ملف واحد.',
     },
-    unsynced: {
-      one: 'تغيير واحد لم يُزامَن',
-      two: 'تغييران لم يُزامَنا',
-      few: '%{count} تغييرات لم تُزامَن',
-      many: '%{count} تغييرًا لم تُزامَن',
-      other: '%{count} تغيير لم تُزامَن',
-    },
     unsyncedDetail: 'التغييرات غير المزامَنة ليست في الأرشيف، ولن تعود باستعادة الحساب.',
     review: 'عرض التغييرات',
     effects: {
       title: 'ماذا سيحدث',
       now: 'فورًا',
-      nowDetail: 'يُسجَّل خروجك من كل الهواتف، وتُمسح بياناتك من هذا الهاتف.',
+      nowDetail:
+        'يُسجَّل خروجك من كل الهواتف وتُمسح بياناتك من هذا الهاتف، ومن أي هاتف آخر يتصل خلال 29 يومًا وليس فيه تغييرات غير مزامَنة.',
       restore: 'لمدة 29 يومًا',
       restoreDetail: 'يمكنك التراجع: سجّل الدخول واختر استعادة الحساب.',
       purge: 'خلال 30 يومًا',
@@ -85,10 +76,10 @@ export const deletion = defineMessages(
       title: 'هذا الحساب قيد الحذف',
       subtitle: 'طلبت حذف حساب %{email}، ولم تُمحَ سجلاته بعد.',
       requestedOn: 'تاريخ طلب الحذف',
-      erasedOn: 'تاريخ المحو',
+      erasedOn: 'موعد الحذف النهائي',
       detail: 'الاستعادة تلغي الحذف وتعيد سجلاتك كما تركتها.',
       action: 'استعادة حسابي',
-      decline: 'المضي في الحذف',
+      decline: 'متابعة الحذف',
     },
   },
 );

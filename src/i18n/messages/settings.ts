@@ -20,7 +20,6 @@ export const settings = defineMessages(
       title: 'Sign out of Dirhami?',
       message:
         'Your records are removed from this phone. Everything that has synced comes back when you sign in again.',
-      unsynced: { one: '1 change has not synced', other: '%{count} changes have not synced' },
       unsyncedDetail:
         'Signing out now loses anything unsynced for good. Stay signed in and connect to the internet to keep it.',
       discard: 'Sign out and lose changes',
@@ -34,9 +33,14 @@ export const settings = defineMessages(
           'Signing in takes a code sent to your email. Your records are stored on Dirhami’s server, and a copy on this phone.',
       },
       encryption: {
-        title: 'Encrypted',
+        title: 'On the server',
         message:
-          'Everything is encrypted on its way to the server. Dirhami encrypts names, contact details, TRNs, notes and photos there, and your records on this phone, where photos rely on the phone’s own encryption. Amounts and dates stay readable to the server, so it can add up your reports.',
+          'Everything is encrypted on its way to the server. There, names, contact and bank details, TRNs, notes and photos are stored encrypted, with keys that the server holds. Amounts, dates and document numbers are not, so it can add up your reports.',
+      },
+      phone: {
+        title: 'On this phone',
+        message:
+          'Your records are encrypted here too. Photos, PDFs and exports rely on the phone’s own encryption.',
       },
       tracking: {
         title: 'No ads and no tracking',
@@ -46,7 +50,7 @@ export const settings = defineMessages(
       deletion: {
         title: 'Yours to take or delete',
         message:
-          'You can download everything on any plan. When you delete your account, your data is erased within 30 days.',
+          'You can download everything on any plan. When you delete your account, your data is erased from the server within 30 days. Its backups keep a copy until they expire.',
       },
     },
   },
@@ -68,13 +72,6 @@ export const settings = defineMessages(
       label: 'تسجيل الخروج',
       title: 'هل تريد تسجيل الخروج؟',
       message: 'ستُزال سجلاتك من هذا الهاتف، ويعود كل ما تمت مزامنته عند تسجيل الدخول مجددًا.',
-      unsynced: {
-        one: 'تغيير واحد لم يُزامَن',
-        two: 'تغييران لم يُزامَنا',
-        few: '%{count} تغييرات لم تُزامَن',
-        many: '%{count} تغييرًا لم يُزامَن',
-        other: '%{count} تغيير لم يُزامَن',
-      },
       unsyncedDetail:
         'إن خرجت الآن فستفقد ما لم يُزامَن نهائيًا. ابقَ في حسابك واتصل بالإنترنت للاحتفاظ به.',
       discard: 'الخروج وفقدان التغييرات',
@@ -88,17 +85,23 @@ export const settings = defineMessages(
           'يتطلب الدخول رمزًا يصل إلى بريدك. تُحفظ سجلاتك على خادم درهمي، ونسخة منها على هذا الهاتف.',
       },
       encryption: {
-        title: 'بياناتك مشفّرة',
+        title: 'على الخادم',
         message:
-          'يُشفَّر كل شيء في طريقه إلى الخادم. ويشفّر درهمي هناك الأسماء وبيانات التواصل وأرقام التسجيل الضريبي والملاحظات والصور، كما يشفّر سجلاتك على هذا الهاتف، أما الصور عليه فيحميها تشفير الهاتف نفسه. تبقى المبالغ والتواريخ مقروءة للخادم ليحسب تقاريرك.',
+          'يُشفَّر كل شيء في طريقه إلى الخادم. وتُحفظ فيه الأسماء وبيانات التواصل والبنك وأرقام التسجيل الضريبي والملاحظات والصور مشفّرة بمفاتيح يحتفظ بها الخادم. أما المبالغ والتواريخ وأرقام المستندات فلا تُشفَّر، ليتمكن من حساب تقاريرك.',
+      },
+      phone: {
+        title: 'على هذا الهاتف',
+        message:
+          'سجلاتك مشفّرة هنا أيضًا. أما الصور وملفات PDF والملفات المصدَّرة فيحميها تشفير الهاتف نفسه.',
       },
       tracking: {
         title: 'لا إعلانات ولا تتبّع',
         message: 'يخلو التطبيق من الإعلانات وأدوات التحليل. ولا يصل مستند إلى غيرك إلا حين تشاركه.',
       },
       deletion: {
-        title: 'لك أن تأخذها أو تحذفها',
-        message: 'يمكنك تنزيل كل بياناتك في أي باقة. وعند حذف حسابك تُمحى بياناتك خلال 30 يومًا.',
+        title: 'بياناتك ملكك',
+        message:
+          'يمكنك تنزيل كل بياناتك في أي باقة. وعند حذف حسابك تُمحى بياناتك من الخادم خلال 30 يومًا، وتبقى في نسخه الاحتياطية حتى تنتهي مدة حفظها.',
       },
     },
   },
