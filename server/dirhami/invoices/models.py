@@ -45,7 +45,15 @@ class InvoiceRow(SaleAmounts, RecordRow):
             "ix_invoices_totals",
             "user_id",
             "issue_date",
-            postgresql_include=["subtotal_fils", "vat_fils", "total_fils"],
+            # The last three let the VAT differences be summed from this index alone.
+            postgresql_include=[
+                "subtotal_fils",
+                "vat_fils",
+                "total_fils",
+                "tax_point_date",
+                "vat_registered",
+                "vat_return_id",
+            ],
             postgresql_where=text(IS_REPORTABLE),
         ),
         Index(
@@ -55,6 +63,12 @@ class InvoiceRow(SaleAmounts, RecordRow):
             "tax_point_date",
             postgresql_include=["issue_date", *VAT_RETURN_COLUMN_NAMES],
             postgresql_where=text(f"{IS_REPORTABLE} AND vat_registered"),
+        ),
+        Index(
+            "ix_invoices_supplied_earlier",
+            "user_id",
+            "issue_date",
+            postgresql_where=text("tax_point_date < issue_date"),
         ),
         Index(
             "ix_invoices_balances",

@@ -4,10 +4,10 @@ import datetime as dt
 from collections.abc import Sequence
 from dataclasses import dataclass
 from operator import itemgetter
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter, ValidationError
+from pydantic import AwareDatetime, Field, TypeAdapter, ValidationError
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, null, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,7 +27,12 @@ from dirhami.reports.totals import sum_fils
 DocumentModel = type[InvoiceRow | CreditNoteRow | ExpenseRow]
 # A document's date, creation time and id. A cursor is the JSON of a page's last key.
 SortKey = tuple[dt.date, dt.datetime, UUID]
-cursor_adapter: TypeAdapter[SortKey] = TypeAdapter(tuple[dt.date, AwareDatetime, UUID])
+# The driver overflows when it converts an instant at either end of the calendar to UTC.
+CreationTime = Annotated[
+    AwareDatetime,
+    Field(ge=dt.datetime(1970, 1, 1, tzinfo=dt.UTC), le=dt.datetime(9999, 1, 1, tzinfo=dt.UTC)),
+]
+cursor_adapter: TypeAdapter[SortKey] = TypeAdapter(tuple[dt.date, CreationTime, UUID])
 
 DOCUMENT_TYPES: dict[DocumentModel, ReportDocumentType] = {
     InvoiceRow: ReportDocumentType.INVOICE,
@@ -49,13 +54,18 @@ DESCRIPTION_COLUMNS: dict[DocumentModel, list[SQLColumnExpression[Any]]] = {
 
 @dataclass(frozen=True)
 class Selection:
-    """The rows of model that match condition, which must restrict them to one user."""
+    """The rows of model that match condition, which must restrict them to one user.
+
+    sort_prefix has the columns that precede date in the index and have one value in all rows.
+    PostgreSQL reads an index in order past "column = value", but not past "column IS NULL".
+    """
 
     model: DocumentModel
     date: SQLColumnExpression[dt.date]
     amount_fils: SQLColumnExpression[int]
     condition: ColumnElement[bool]
     includes_zero_amounts: bool = False
+    sort_prefix: tuple[SQLColumnExpression[Any], ...] = ()
 
     def match_rows(self) -> ColumnElement[bool]:
         if self.includes_zero_amounts:
@@ -105,7 +115,7 @@ async def read_entries(
     statement = (
         select(*sort_columns, selection.amount_fils, *DESCRIPTION_COLUMNS[model])
         .where(selection.match_rows())
-        .order_by(*(column.desc() for column in sort_columns))
+        .order_by(*(column.desc() for column in (*selection.sort_prefix, *sort_columns)))
         .limit(row_count)
     )
     if cursor is not None:

@@ -38,6 +38,7 @@ def select_box_documents(
                 source.net_payable_fils,
                 match_documents(source),
                 includes_zero_amounts=True,
+                sort_prefix=source.sort_prefix,
             )
             for source in SOURCES
         ]
@@ -66,7 +67,11 @@ def select_sales(
             condition, amount_fils, vat_fils = shares[code]
             fils = vat_fils if column == BoxColumn.VAT else amount_fils
             yield Selection(
-                model, source.return_date, fils * sign, match_documents(source) & condition
+                model,
+                source.return_date,
+                fils * sign,
+                match_documents(source) & condition,
+                sort_prefix=source.sort_prefix,
             )
 
 

@@ -11,20 +11,25 @@ from dirhami.reports.totals import sum_fils
 from dirhami.vat_returns.schemas import DifferenceGroup, DifferenceReason, VatDifferences
 from dirhami.vat_returns.scope import INVOICES, SOURCES, Scope, Source
 
+# Implied where it is used. Stating it lets PostgreSQL use ix_invoices_supplied_earlier.
+IS_SUPPLIED_BEFORE_ISSUE = INVOICES.return_date < INVOICES.summary.date
+
 
 def select_differences(scope: Scope, reason: DifferenceReason) -> list[Selection]:
     """Each document's amount is what it adds to the summary's VAT payable to give the return's."""
     start_date, end_date = scope.period.start_date, scope.period.end_date
     match reason:
         case DifferenceReason.ISSUED_LATER:
-            return [select_return_only(scope, INVOICES, INVOICES.summary.date > end_date)]
+            condition = IS_SUPPLIED_BEFORE_ISSUE & (INVOICES.summary.date > end_date)
+            return [select_return_only(scope, INVOICES, condition)]
         case DifferenceReason.LATE_ENTRY:
             return [
                 select_return_only(scope, source, source.summary.date < start_date)
                 for source in SOURCES
             ]
         case DifferenceReason.SUPPLIED_EARLIER:
-            return [select_summary_only(scope, INVOICES, INVOICES.return_date < start_date)]
+            condition = IS_SUPPLIED_BEFORE_ISSUE & (INVOICES.return_date < start_date)
+            return [select_summary_only(scope, INVOICES, condition)]
         case DifferenceReason.IN_LATER_RETURN:
             return [
                 select_summary_only(scope, source, source.return_date.between(start_date, end_date))

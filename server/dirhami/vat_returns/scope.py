@@ -29,6 +29,7 @@ class Source:
     model: type[InvoiceRow | CreditNoteRow | ExpenseRow]
     return_date: InstrumentedAttribute[date]
     is_counted: ColumnElement[bool]
+    sort_prefix: tuple[InstrumentedAttribute[UUID | None], ...] = ()
 
     @property
     def summary(self) -> figures.Source:
@@ -52,6 +53,7 @@ INVOICES = Source(
     and_(
         InvoiceRow.issued_at.is_not(None), InvoiceRow.voided_at.is_(None), InvoiceRow.vat_registered
     ),
+    sort_prefix=(InvoiceRow.vat_return_id,),
 )
 CREDIT_NOTES = Source(CreditNoteRow, CreditNoteRow.date, and_(CreditNoteRow.vat_registered))
 # An expense that fills no box is never linked, so its VAT can still be claimed in a later return.

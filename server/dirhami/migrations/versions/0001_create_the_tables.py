@@ -422,11 +422,25 @@ def upgrade() -> None:
         postgresql_where=sa.text("balance_fils > 0"),
     )
     op.create_index(
+        "ix_invoices_supplied_earlier",
+        "invoices",
+        ["user_id", "issue_date"],
+        unique=False,
+        postgresql_where=sa.text("tax_point_date < issue_date"),
+    )
+    op.create_index(
         "ix_invoices_totals",
         "invoices",
         ["user_id", "issue_date"],
         unique=False,
-        postgresql_include=["subtotal_fils", "vat_fils", "total_fils"],
+        postgresql_include=[
+            "subtotal_fils",
+            "vat_fils",
+            "total_fils",
+            "tax_point_date",
+            "vat_registered",
+            "vat_return_id",
+        ],
         postgresql_where=sa.text("issued_at IS NOT NULL AND voided_at IS NULL"),
     )
     op.create_index(
