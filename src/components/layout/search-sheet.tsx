@@ -25,19 +25,29 @@ interface SearchSheetProps<Row> {
 /** Picks one of the user's records from a searchable, virtualised list. */
 export function SearchSheet<Row extends { id: string }>({
   title,
+  onClose,
+  ...listProps
+}: SearchSheetProps<Row>): ReactNode {
+  return (
+    <Sheet isFullHeight title={title} onClose={onClose}>
+      <SearchList {...listProps} />
+    </Sheet>
+  );
+}
+
+function SearchList<Row extends { id: string }>({
   placeholder,
   rows,
   getSearchText,
   renderRow,
   renderActions,
   emptyMessage,
-  onClose,
-}: SearchSheetProps<Row>): ReactNode {
+}: Omit<SearchSheetProps<Row>, 'title' | 'onClose'>): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matchingRows = useSearch(rows, query, getSearchText);
   return (
-    <Sheet isFullHeight title={title} onClose={onClose}>
+    <>
       <View className="px-4 pb-1">
         <SearchField value={query} onChangeText={setQuery} placeholder={placeholder} />
       </View>
@@ -54,6 +64,6 @@ export function SearchSheet<Row extends { id: string }>({
           </Text>
         }
       />
-    </Sheet>
+    </>
   );
 }

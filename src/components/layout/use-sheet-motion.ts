@@ -10,7 +10,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { MOTION_DURATION_MS } from '@/theme/tokens';
 
-const DRAG_START_DISTANCE = 6;
 const DRAG_CLOSE_DISTANCE = 90;
 
 interface SheetMotion {
@@ -27,7 +26,8 @@ export function useSheetMotion(onClose: () => void): SheetMotion {
   useEffect(() => slideToRest(translateY), [translateY]);
 
   const { panHandlers } = PanResponder.create({
-    onMoveShouldSetPanResponder: (_event, gesture) => gesture.dy > DRAG_START_DISTANCE,
+    // Modal claims any touch that starts unclaimed, after which its children get no move events.
+    onStartShouldSetPanResponder: () => true,
     onPanResponderMove: (_event, gesture) => translateY.setValue(Math.max(gesture.dy, 0)),
     onPanResponderEnd: (_event, gesture) => {
       slideToRest(translateY);

@@ -1,7 +1,8 @@
 import { createContext, type ReactNode, use, useEffect } from 'react';
 import { View } from 'react-native';
 
-import { SheetsHiddenContext } from '@/components/layout/sheet';
+import { useIsAnyModalPresented } from '@/components/layout/modal-queue';
+import { OverlayLockContext } from '@/components/layout/overlay';
 import { useServices } from '@/services/context';
 import { useSession } from '@/sync';
 
@@ -34,6 +35,7 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactNod
   const setting = useLockSetting();
   const { needsAuthentication, returnCount, markAuthenticated } = useLockState();
   const isAppInactive = useIsAppInactive();
+  const isModalPresented = useIsAnyModalPresented();
 
   const isSignedIn = status === 'signedIn';
   const isSettingUnknown = isSignedIn && setting.isEnabled === undefined;
@@ -52,9 +54,16 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactNod
     await setting.saveSetting(shouldEnable);
   }
 
+  const lockScreen = isLocked && (
+    <LockScreen
+      key={returnCount}
+      onUnlocked={markAuthenticated}
+      onDisable={() => setEnabled(false)}
+    />
+  );
   return (
     <AppLockContext value={{ isEnabled, setEnabled }}>
-      <SheetsHiddenContext value={isContentHidden}>
+      <OverlayLockContext value={{ isContentHidden, lockScreen }}>
         <View
           aria-hidden={isContentHidden}
           // Flattening this view only while it is shown would move the navigator to a new parent.
@@ -63,14 +72,8 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactNod
         >
           {children}
         </View>
-      </SheetsHiddenContext>
-      {isLocked && (
-        <LockScreen
-          key={returnCount}
-          onUnlocked={markAuthenticated}
-          onDisable={() => setEnabled(false)}
-        />
-      )}
+      </OverlayLockContext>
+      {!isModalPresented && lockScreen}
       {(isSettingUnknown || (isEnabled && isAppInactive && !isLocked)) && <PrivacyCover />}
     </AppLockContext>
   );

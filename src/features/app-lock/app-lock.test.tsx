@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { use } from 'react';
 import { AppState, type AppStateStatus, Text } from 'react-native';
 
-import { SheetsHiddenContext } from '@/components/layout/sheet';
+import { OverlayLockContext } from '@/components/layout/overlay';
 import { ServicesContext } from '@/services/context';
 import { trackExternalActivity } from '@/services/external-activity';
 import { type Session, SyncProvider, useSession } from '@/sync';
@@ -42,7 +42,7 @@ function recordRender(currentSession: Session, areSheetsHidden: boolean) {
 }
 
 function Content() {
-  recordRender(useSession(), use(SheetsHiddenContext));
+  recordRender(useSession(), use(OverlayLockContext).isContentHidden);
   return (
     <>
       <Text>{CONTENT}</Text>
