@@ -67,13 +67,17 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+/**
+ * A phone clips text to its line box, and the dots of a final ي need a line of 1.57 em in IBM Plex
+ * Sans Arabic. `figure` shows only amounts.
+ */
 export const typeScale = {
-  figure: { fontSize: 36, lineHeight: 46, weight: 'semibold' },
-  title: { fontSize: 26, lineHeight: 36, weight: 'semibold' },
-  header: { fontSize: 18, lineHeight: 26, weight: 'semibold' },
-  body: { fontSize: 16, lineHeight: 23, weight: 'regular' },
-  secondary: { fontSize: 14, lineHeight: 20, weight: 'regular' },
-  caption: { fontSize: 12, lineHeight: 18, weight: 'regular' },
+  figure: { fontSize: 36, lineHeight: 46, arabicLineHeight: 46, weight: 'semibold' },
+  title: { fontSize: 26, lineHeight: 36, arabicLineHeight: 41, weight: 'semibold' },
+  header: { fontSize: 18, lineHeight: 26, arabicLineHeight: 28, weight: 'semibold' },
+  body: { fontSize: 16, lineHeight: 23, arabicLineHeight: 25, weight: 'regular' },
+  secondary: { fontSize: 14, lineHeight: 20, arabicLineHeight: 22, weight: 'regular' },
+  caption: { fontSize: 12, lineHeight: 18, arabicLineHeight: 19, weight: 'regular' },
 } as const;
 
 export type TextVariant = keyof typeof typeScale;
