@@ -20,7 +20,7 @@ export function ListSkeleton({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('common.loading')} className={className}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} className={className}>
       <RowCard>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} className="flex-row items-center gap-3 px-4 py-3.5">

@@ -21,10 +21,13 @@ export function TextField({
   className,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
   const field = useFieldContext<string>();
   const error = useFieldError();
   const returnKeyProps: Partial<InputProps> = {
     returnKeyType: inputProps.onSubmitEditing ? 'done' : 'next',
+    // An iOS number pad has no return key: React Native adds a button, in English by default.
+    inputAccessoryViewButtonLabel: t(inputProps.onSubmitEditing ? 'common.done' : 'common.next'),
     submitBehavior: 'submit',
     onSubmitEditing: () => KeyboardController.setFocusTo('next'),
   };
@@ -32,6 +35,7 @@ export function TextField({
     <Field label={label} hint={hint} isOptional={isOptional} className={className}>
       <Input
         aria-label={label}
+        accessibilityHint={error ?? hint}
         value={field.state.value}
         onChangeText={field.handleChange}
         onBlur={field.handleBlur}

@@ -16,6 +16,7 @@ export function ProgressBar({ ratio, label, color = 'income' }: ProgressBarProps
   const percent = Math.round(Math.min(Math.max(ratio, 0), 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
