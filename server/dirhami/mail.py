@@ -3,6 +3,7 @@
 import asyncio
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
@@ -12,6 +13,8 @@ import structlog
 
 from dirhami.errors import ErrorCode, UnavailableError
 from dirhami.settings import SmtpSettings
+
+MAX_CONNECTION_COUNT = 16
 
 logger = structlog.get_logger()
 
@@ -42,9 +45,12 @@ class SmtpMailSender:
         self._settings = settings
         # smtplib does not verify certificates unless it is given a context.
         self._tls_context = ssl.create_default_context()
+        # In the default executor, a stalled relay would take the threads that read and write media.
+        self._executor = ThreadPoolExecutor(MAX_CONNECTION_COUNT, thread_name_prefix="smtp")
 
     async def send(self, mail: Mail) -> None:
-        await asyncio.to_thread(self._send_message, self._build_message(mail))
+        loop = asyncio.get_running_loop()
+        await loop.run_in_executor(self._executor, self._send_message, self._build_message(mail))
 
     def _build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()

@@ -18,9 +18,8 @@ def calculate_code_hash(context: AppContext, email: str, code: str) -> bytes:
     return context.calculate_hash("code", context.calculate_email_hash(email) + code.encode())
 
 
-async def create_code(session: AsyncSession, context: AppContext, email: str) -> str:
-    """Return a new code, which replaces any earlier code of email."""
-    code = context.services.code_generator.generate_code(email)
+async def store_code(session: AsyncSession, context: AppContext, email: str, code: str) -> None:
+    """Replace any earlier code of email."""
     values = {
         "code_hash": calculate_code_hash(context, email, code),
         "attempt_count": 0,
@@ -31,7 +30,6 @@ async def create_code(session: AsyncSession, context: AppContext, email: str) ->
         .values(email_hash=context.calculate_email_hash(email), **values)
         .on_conflict_do_update(index_elements=[SignInCodeRow.email_hash], set_=values)
     )
-    return code
 
 
 async def count_attempt(session: AsyncSession, context: AppContext, email: str) -> None:

@@ -1,8 +1,9 @@
 """Fixed-window limits on requests, kept in the database so that processes share them."""
 
 from datetime import timedelta
+from ipaddress import IPv6Address, IPv6Network
 
-from sqlalchemy import case
+from sqlalchemy import case, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,6 +13,17 @@ from dirhami.errors import ErrorCode, RateLimitError
 
 WINDOW = timedelta(hours=1)
 EMAIL_SCOPE = "codes per email"
+IPV6_SUBNET_PREFIX_LENGTH = 64
+
+
+def get_client_key(client_address: str) -> str:
+    """Return the subnet of an IPv6 client, which can use any address in it, or else the address."""
+    try:
+        address = IPv6Address(client_address)
+    except ValueError:
+        return client_address
+    subnet = IPv6Network((int(address), IPV6_SUBNET_PREFIX_LENGTH), strict=False)
+    return str(address.ipv4_mapped or subnet)
 
 
 async def count_request(
@@ -44,12 +56,24 @@ async def count_code_request(
 ) -> None:
     client_limit = context.settings.hourly_code_limit_per_client
     email_limit = context.settings.hourly_code_limit_per_email
-    await count_request(session, context, "codes per client", client_address, client_limit)
+    client_key = get_client_key(client_address)
+    await count_request(session, context, "codes per client", client_key, client_limit)
     await count_request(session, context, EMAIL_SCOPE, email.lower(), email_limit)
+
+
+async def uncount_code_request(session: AsyncSession, context: AppContext, email: str) -> None:
+    """Keep retries during a mail outage from locking email out. The client's count stays."""
+    key_hash = context.calculate_hash(EMAIL_SCOPE, email.lower().encode())
+    await session.execute(
+        update(RateLimitRow)
+        .where(RateLimitRow.key_hash == key_hash, RateLimitRow.request_count > 0)
+        .values(request_count=RateLimitRow.request_count - 1)
+    )
 
 
 async def count_verification(
     session: AsyncSession, context: AppContext, client_address: str
 ) -> None:
     limit = context.settings.hourly_verification_limit_per_client
-    await count_request(session, context, "verifications per client", client_address, limit)
+    client_key = get_client_key(client_address)
+    await count_request(session, context, "verifications per client", client_key, limit)

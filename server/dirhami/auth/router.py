@@ -7,6 +7,7 @@ from dirhami.auth import codes, rate_limits, sessions
 from dirhami.auth.cleanup import delete_expired_rows
 from dirhami.auth.code_email import send_code_email
 from dirhami.auth.schemas import CodeRequestInput, CodeVerificationInput, SignInResult
+from dirhami.errors import UnavailableError
 from dirhami.web.dependencies import ClientAddress, Context, RestrictedSession
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -17,9 +18,17 @@ async def request_code(body: CodeRequestInput, context: Context, client: ClientA
     """Emails a six-digit code. The response is the same for known and unknown addresses."""
     async with context.database.begin() as session:
         await rate_limits.count_code_request(session, context, body.email, client)
-        code = await codes.create_code(session, context, body.email)
         await delete_expired_rows(session, context.get_now())
-    await send_code_email(context.services.mail_sender, body.email, code, body.language)
+    code = context.services.code_generator.generate_code(body.email)
+    # The email goes first, so that a failed one neither replaces a delivered code nor adds guesses.
+    try:
+        await send_code_email(context.services.mail_sender, body.email, code, body.language)
+    except UnavailableError:
+        async with context.database.begin() as session:
+            await rate_limits.uncount_code_request(session, context, body.email)
+        raise
+    async with context.database.begin() as session:
+        await codes.store_code(session, context, body.email, code)
 
 
 @router.post("/verify", operation_id="auth.verifyCode")
