@@ -25,6 +25,14 @@ class MediaStore(Protocol):
         """Delete every file of the user. It succeeds if there is none."""
 
 
+def flush_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
 class DirectoryMediaStore:
     """Keeps each file at <directory>/<user id>/<media id>."""
 
@@ -40,6 +48,9 @@ class DirectoryMediaStore:
             await file.flush()
             await asyncio.to_thread(os.fsync, file.fileno())
         await aiofiles.os.replace(temporary_path, user_directory / str(media_id))
+        # A new name survives a power loss only once the directory that holds it is flushed.
+        await asyncio.to_thread(flush_directory, user_directory)
+        await asyncio.to_thread(flush_directory, self._directory)
 
     async def read(self, user_id: UUID, media_id: UUID) -> bytes:
         async with aiofiles.open(self._directory / str(user_id) / str(media_id), "rb") as file:
