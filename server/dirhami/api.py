@@ -49,6 +49,8 @@ def create_api() -> FastAPI:
         version="1.0.0",
         lifespan=run_lifespan,
         openapi_url=None,
+        # An empty id gets a 404 with an ErrorBody, not a redirect to another route.
+        redirect_slashes=False,
         # FastAPI would otherwise look for OpenTelemetry providers on every request.
         telemetry={"tracing": False, "metrics": False, "logs": False},
         # A "default" response replaces FastAPI's own 422 schema in the OpenAPI document.

@@ -19,11 +19,19 @@ from dirhami.encryption import Keyring
 CONNECT_TIMEOUT_SECONDS = 10
 
 
+async def open_connection(database_url: str) -> asyncpg.Connection:
+    """Raise ConnectionError for any failure, such as an unknown host or too many connections."""
+    try:
+        # asyncpg understands libpq parameters such as sslmode only when it parses the URL itself.
+        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+    except (OSError, asyncpg.PostgresError) as error:
+        raise ConnectionError(f"cannot connect to database_url: {error}") from error
+
+
 def create_engine(database_url: str, pool_size: int = 1) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
-        # asyncpg understands libpq parameters such as sslmode only when it parses the URL itself.
-        async_creator=partial(asyncpg.connect, database_url, timeout=CONNECT_TIMEOUT_SECONDS),
+        async_creator=partial(open_connection, database_url),
         pool_size=pool_size,
         max_overflow=0,
         # The most recently used connection is the likeliest to have a statement prepared.
@@ -36,9 +44,7 @@ def is_database_unavailable(error: Exception) -> bool:
     """Return whether error is a lost, refused or timed-out connection, which a retry can fix."""
     if isinstance(error, exc.DBAPIError) and error.connection_invalidated:
         return True
-    return isinstance(
-        error, ConnectionError | TimeoutError | exc.TimeoutError | asyncpg.CannotConnectNowError
-    )
+    return isinstance(error, ConnectionError | TimeoutError | exc.TimeoutError)
 
 
 class Database:
