@@ -53,7 +53,7 @@ def select_summary_only(scope: Scope, source: Source, condition: ColumnElement[b
         source.summary.match_period(scope.user_id, period.start_date, period.end_date),
         source.is_counted,
         # A comparison with a missing vat_return_id is NULL, which NOT would leave as NULL.
-        scope.match_documents(source).is_not(True),
+        scope.match_assignment(source).is_not(True),
     )
     return Selection(
         source.model,

@@ -66,7 +66,7 @@ async def sum_unfiled_vat_by_date(session: AsyncSession, user_id: UUID) -> Count
     """The result has a key for each date that has a document, even one without VAT."""
     queries = (
         select(source.return_date, sum_fils(source.net_payable_fils))
-        .where(source.match_linked(user_id, None))
+        .where(source.match_counted(user_id), source.model.vat_return_id.is_(None))
         .group_by(source.return_date)
         for source in SOURCES
     )

@@ -41,10 +41,8 @@ class Source:
         """What a document adds to box 14."""
         return self.summary.amounts_fils[ReportFigureName.NET_PAYABLE]
 
-    def match_linked(self, user_id: UUID, vat_return_id: UUID | None) -> ColumnElement[bool]:
-        """A vat_return_id of None matches the documents that are in no filed return."""
-        model = self.model
-        return and_(model.user_id == user_id, self.is_counted, model.vat_return_id == vat_return_id)
+    def match_counted(self, user_id: UUID) -> ColumnElement[bool]:
+        return and_(self.model.user_id == user_id, self.is_counted)
 
 
 INVOICES = Source(
@@ -76,10 +74,14 @@ class Scope:
     follows_filing: bool = False
 
     def match_documents(self, source: Source) -> ColumnElement[bool]:
+        return and_(source.match_counted(self.user_id), self.match_assignment(source))
+
+    def match_assignment(self, source: Source) -> ColumnElement[bool]:
+        """Of the user's counted documents, match those that belong to this return."""
         if self.filing is not None:
-            return source.match_linked(self.user_id, self.filing.id)
+            return source.model.vat_return_id == self.filing.id
         is_due = and_(
-            source.match_linked(self.user_id, None), source.return_date <= self.period.end_date
+            source.model.vat_return_id.is_(None), source.return_date <= self.period.end_date
         )
         # The return after the latest filing also takes whatever the filed returns missed.
         if self.follows_filing:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Concatenate, ParamSpec
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dirhami.accounts.models import UserRow
@@ -21,22 +21,34 @@ from dirhami.writes.write import Write
 
 Parameters = ParamSpec("Parameters")
 
+# PostgreSQL ends a write that is idle this long, so that a server whose host lost power or its
+# network does not hold the user's lock until TCP gives up.
+IDLE_TRANSACTION_TIMEOUT = "30s"
+
+DATABASE_EPOCH = select(DatabaseEpochRow.epoch).label("epoch")
+
 # One statement locks the user, takes the next change sequence and queues the notification.
 # A rollback undoes all three. It also reads the database epoch, which saves a round trip.
-LOCK_USER = (
+# from_statement loads the user without the ORM's bookkeeping for a bulk update.
+LOCK_USER = select(UserRow, DATABASE_EPOCH).from_statement(
     update(UserRow)
     .where(UserRow.id == bindparam("user_id"))
     .values(change_seq=UserRow.change_seq + 1)
-    .returning(UserRow, select(DatabaseEpochRow.epoch).scalar_subquery(), notify_change(UserRow.id))
-    .execution_options(synchronize_session=False)
+    .returning(
+        UserRow,
+        DATABASE_EPOCH,
+        notify_change(UserRow.id),
+        func.set_config("idle_in_transaction_session_timeout", bindparam("idle_timeout"), True),
+    )
 )
 
 
 async def lock_user(session: AsyncSession, user_id: UUID, expected_epoch: UUID | None) -> UserRow:
-    row = (await session.execute(LOCK_USER, {"user_id": user_id})).first()
+    parameters = {"user_id": user_id, "idle_timeout": IDLE_TRANSACTION_TIMEOUT}
+    row = (await session.execute(LOCK_USER, parameters)).first()
     if row is None:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, f"user_id={user_id} does not exist")
-    user, epoch, _ = row
+    user, epoch = row
     if expected_epoch is not None:
         check_database_epoch(epoch, expected_epoch)
     return user
