@@ -1,15 +1,10 @@
-import type { Locator } from '@playwright/test';
-
 import { createEmailAddress } from '@test/test-account';
 
 import { defineCaptures } from '../support/capture';
 import { signIn } from '../support/fixtures';
 import { chooseLogo } from '../support/logo';
+import { scrollToTop } from '../support/scroll';
 import { enterCode, requestCode } from '../support/sign-in-steps';
-
-function scrollToTop(locator: Locator) {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
 
 defineCaptures('first sync', async ({ page, t, capture }) => {
   const email = createEmailAddress();
@@ -17,7 +12,7 @@ defineCaptures('first sync', async ({ page, t, capture }) => {
   await requestCode(page, email, t);
   await page.route('**/changes?*', () => {});
   await enterCode(page, email, t);
-  await page.getByRole('progressbar').waitFor();
+  await page.getByText(t('business.firstSync.title')).waitFor();
   await capture('onboarding-first-sync');
 
   await page.route('**/changes?*', (route) => route.abort());
@@ -52,6 +47,6 @@ defineCaptures('onboarding', async ({ page, language, t, capture }) => {
   }
 
   await page.getByRole('button', { name: t('business.defaultTemplate') }).click();
-  await page.locator('iframe').last().waitFor();
+  await page.locator('iframe').last().contentFrame().getByText('Tax Invoice').first().waitFor();
   await capture('onboarding-templates');
 });

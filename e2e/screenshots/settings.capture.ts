@@ -2,8 +2,7 @@ import { TestAccount } from '@test/test-account';
 
 import { defineCaptures } from '../support/capture';
 import { getApiUrl, signIn } from '../support/fixtures';
-
-const LONG_NAME = 'Al Manara International Technical Services and Contracting Co';
+import { LONG_NAME } from '../support/overflow-account';
 
 defineCaptures('settings', async ({ page, language, t, capture }) => {
   const account = await TestAccount.create(getApiUrl(), { tradeName: LONG_NAME });
@@ -26,7 +25,7 @@ defineCaptures('settings', async ({ page, language, t, capture }) => {
   await page.getByRole('button', { name: t('common.close') }).click();
 
   await page.getByRole('button', { name: t('settings.templates.title') }).click();
-  await page.locator('iframe').last().waitFor();
+  await page.locator('iframe').last().contentFrame().getByText('Tax Invoice').first().waitFor();
   await capture('settings-templates');
 
   await page.getByRole('radio').nth(3).click();

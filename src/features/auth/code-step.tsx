@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { OtpInputRef } from 'react-native-otp-entry';
 
 import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useTranslation } from '@/i18n';
 import { ApiError, unwrapResponse, useApi, useSession } from '@/sync';
@@ -37,7 +38,6 @@ export function CodeStep({
   }
 
   const verification = useMutation({
-    networkMode: 'always',
     async mutationFn(typedCode: string) {
       const { token, account, restoreDeadline } = await unwrapResponse(
         api.POST('/auth/verify', { body: { email, code: typedCode } }),
@@ -57,6 +57,7 @@ export function CodeStep({
     if (verification.isPending) return;
     const typedCode = extractCode(text);
     replaceCode(typedCode);
+    if (typedCode !== code) verification.reset();
     if (typedCode.length === CODE_LENGTH && typedCode !== code) verification.mutate(typedCode);
   }
 
@@ -87,7 +88,7 @@ export function CodeStep({
   );
 }
 
-/** Counts down from its mount before it can be pressed. */
+/** Shows a countdown from its mount, then the button. */
 function ResendButton({ onPress }: { onPress(): void }): ReactNode {
   const { t } = useTranslation();
   const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
@@ -102,14 +103,14 @@ function ResendButton({ onPress }: { onPress(): void }): ReactNode {
     return () => clearInterval(timer);
   }, []);
 
-  const isWaiting = remainingSeconds > 0;
-  const time = `0:${String(remainingSeconds).padStart(2, '0')}`;
+  if (remainingSeconds === 0) {
+    return <Button variant="link" label={t('auth.resend')} onPress={onPress} />;
+  }
   return (
-    <Button
-      variant="link"
-      isDisabled={isWaiting}
-      label={isWaiting ? t('auth.resendIn', { time }) : t('auth.resend')}
-      onPress={onPress}
-    />
+    <View className="min-h-11 justify-center">
+      <Text variant="secondary" color="muted">
+        {t('auth.resendIn', { time: `0:${String(remainingSeconds).padStart(2, '0')}` })}
+      </Text>
+    </View>
   );
 }

@@ -17,7 +17,7 @@ import { useRequestCode } from './use-request-code';
 
 const BENEFITS = [
   { name: 'invoices', icon: 'document-text-outline' },
-  { name: 'debts', icon: 'cash-outline' },
+  { name: 'receivables', icon: 'cash-outline' },
   { name: 'offline', icon: 'lock-closed-outline' },
 ] as const;
 
@@ -39,6 +39,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
     <SignInFrame
       title={t('auth.title')}
       subtitle={t('auth.subtitle')}
+      tagline={t('auth.tagline')}
       footer={
         <Button
           label={t('auth.sendCode')}

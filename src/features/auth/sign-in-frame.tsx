@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,20 +11,31 @@ import { Text } from '@/components/ui/text';
 import { LANGUAGE_NAMES, useSetLanguage, useTranslation } from '@/i18n';
 
 const LOGO_MARK = require('../../../assets/logo-mark.png');
+/** The header does not scroll, so it needs this window height, at normal text size, for a tagline. */
+const TAGLINE_MIN_WINDOW_HEIGHT = 660;
 
 interface SignInFrameProps {
   title: string;
   subtitle: string;
+  tagline?: string;
   footer: ReactNode;
   children: ReactNode;
 }
 
-/** The brand header above both steps. The tagline gives its room to the keyboard. */
-export function SignInFrame({ title, subtitle, footer, children }: SignInFrameProps): ReactNode {
+/** The brand header above each step. The tagline is hidden while the keyboard is open. */
+export function SignInFrame({
+  title,
+  subtitle,
+  tagline,
+  footer,
+  children,
+}: SignInFrameProps): ReactNode {
   const { t, language } = useTranslation();
   const setLanguage = useSetLanguage();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { height, fontScale } = useWindowDimensions();
+  const hasTaglineSpace = !isKeyboardVisible && height / fontScale >= TAGLINE_MIN_WINDOW_HEIGHT;
   const otherLanguage = language === 'en' ? 'ar' : 'en';
   return (
     <View className="flex-1 bg-background">
@@ -42,9 +53,9 @@ export function SignInFrame({ title, subtitle, footer, children }: SignInFramePr
             onPress={() => setLanguage(otherLanguage)}
           />
         </View>
-        {!isKeyboardVisible && (
+        {tagline !== undefined && hasTaglineSpace && (
           <Text variant="title" weight="medium" color="on-header" className="mb-3 mt-8">
-            {t('auth.tagline')}
+            {tagline}
           </Text>
         )}
       </View>

@@ -20,7 +20,7 @@ export const auth = defineMessages(
     changeEmail: 'Change email',
     benefits: {
       invoices: 'Tax invoices in English and Arabic',
-      debts: 'Always know who owes you',
+      receivables: 'Always know who owes you',
       offline: 'Works offline, and stays private',
     },
   },
@@ -33,7 +33,7 @@ export const auth = defineMessages(
     offlineDetail: 'بعد ذلك يعمل درهمي دون إنترنت أيضًا.',
     sessionExpired:
       'سجّل الدخول مجددًا للمتابعة. سجلاتك وتغييراتك غير المزامَنة ما زالت على هذا الهاتف.',
-    codeTitle: 'راجع بريدك',
+    codeTitle: 'تفقّد بريدك',
     codeSubtitle: 'أدخل الرمز الذي أرسلناه إلى %{email}. صلاحيته 10 دقائق.',
     codeLabel: 'رمز الدخول',
     verify: 'تسجيل الدخول',
@@ -43,7 +43,7 @@ export const auth = defineMessages(
     changeEmail: 'تغيير البريد',
     benefits: {
       invoices: 'فواتير ضريبية بالعربية والإنجليزية',
-      debts: 'اعرف دائمًا من يدين لك',
+      receivables: 'اعرف دائمًا من يدين لك',
       offline: 'يعمل دون إنترنت ويحفظ خصوصيتك',
     },
   },
