@@ -1,13 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import type { ChangePage } from '@/api/schema';
-import { getToday } from '@/domain/dates';
 import { translators } from '@/i18n/translator';
 import type { TestAccount } from '@test/test-account';
 
 import { simulateBilling } from './support/billing';
+import { createExpense } from './support/expenses';
 import { expect, getVisibleText, signIn, test } from './support/fixtures';
 import { getButton, getSheet } from './support/invoice-screens';
 
@@ -74,9 +72,7 @@ test('keeps a 21st customer and saves it after an upgrade', async ({ page, accou
 });
 
 test('keeps a 21st expense and saves it after an upgrade', async ({ page, account }) => {
-  const body = { date: getToday(), category: 'rent', netFils: 100, vatFils: 5 };
-  const saveExpense = () => account.sendRequest('PUT', `/expenses/${randomUUID()}`, body);
-  await Promise.all(Array.from({ length: 20 }, saveExpense));
+  await Promise.all(Array.from({ length: 20 }, () => createExpense(account)));
   await openPage(page, account, '/expenses/edit');
   await page.getByRole('radio', { name: 'Before VAT' }).click();
   await page.getByLabel('Amount excluding VAT').fill('80');

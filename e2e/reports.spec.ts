@@ -1,21 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Locator, Page } from '@playwright/test';
 
 import { addDays, getToday } from '@/domain/dates';
-import type { TestAccount } from '@test/test-account';
+import { TEST_BUSINESS, type TestAccount } from '@test/test-account';
 
+import { createExpense } from './support/expenses';
 import { expect, getVisibleText, signIn, test } from './support/fixtures';
-
-/** AED 80 plus AED 4 of VAT, dated today. */
-function saveExpense(account: TestAccount) {
-  return account.sendRequest('PUT', `/expenses/${randomUUID()}`, {
-    date: getToday(),
-    category: 'supplies',
-    netFils: 8000,
-    vatFils: 400,
-  });
-}
 
 function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name }).filter({ visible: true });
@@ -28,7 +17,7 @@ async function openReports(page: Page, account: TestAccount): Promise<void> {
 
 test('check 8: the VAT summary nets input VAT against output VAT', async ({ page, account }) => {
   await account.issueInvoice();
-  await saveExpense(account);
+  await createExpense(account);
 
   await openReports(page, account);
 
@@ -52,7 +41,7 @@ test('check 11: a voided invoice leaves the reports', async ({ page, account }) 
 
 test('a figure on Home opens its documents, and a row its invoice', async ({ page, account }) => {
   const invoice = await account.issueInvoice();
-  await saveExpense(account);
+  await createExpense(account);
   await signIn(page, account.email);
 
   await getButton(page, /VAT due this quarter AED 6\.00/).click();
@@ -113,7 +102,7 @@ test('a restart without the server shows the last figures and their age', async 
 test('the Standard plan exports a report as a PDF', async ({ page, account }) => {
   await account.setPlan('standard');
   await account.issueInvoice();
-  await saveExpense(account);
+  await createExpense(account);
   await openReports(page, account);
 
   await getButton(page, 'Export as PDF').click();
@@ -131,4 +120,21 @@ test('export on the Free plan opens Plan', async ({ page, account }) => {
 
   await expect(page).toHaveURL('/plan?limit=reportExport');
   expect(await page.evaluate(() => window.dirhamiSharedMessages)).toEqual([]);
+});
+
+test('a business that cancelled its registration can open its returns', async ({
+  page,
+  account,
+}) => {
+  await account.issueInvoice();
+  await account.sendRequest('PUT', '/business', {
+    ...TEST_BUSINESS,
+    vatRegistered: false,
+    trn: null,
+  });
+  await openReports(page, account);
+
+  await getButton(page, 'Each box of form VAT 201').click();
+
+  await expect(getVisibleText(page, 'Still to file')).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getToday } from '@/domain/dates';
-
+import { createExpense } from './support/expenses';
 import { expect, signIn, test } from './support/fixtures';
 import { getButton } from './support/invoice-screens';
 
@@ -11,8 +10,7 @@ test("an expense keeps a deleted supplier's name, also after an edit", async ({
 }) => {
   const supplierId = randomUUID();
   await account.sendRequest('PUT', `/suppliers/${supplierId}`, { name: 'Creek Stationery' });
-  const expense = { supplierId, date: getToday(), category: 'supplies', netFils: 8000 };
-  await account.sendRequest('PUT', `/expenses/${randomUUID()}`, expense);
+  await createExpense(account, { supplierId, vatFils: 0 });
   await signIn(page, account.email);
   await page.getByRole('tab', { name: 'Expenses' }).click();
 

@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { translators } from '@/i18n/translator';
 import { TEST_BUSINESS, type TestAccount } from '@test/test-account';
 
+import { createExpense } from './support/expenses';
 import { test as baseTest, expect, getVisibleText, signIn } from './support/fixtures';
-import { addExpense, fileReturn, getQuarter, issueSale } from './support/vat-returns';
+import { fileReturn, getQuarter, issueSale } from './support/vat-returns';
 
 const LAST_QUARTER = getQuarter(-1);
 const LAST_QUARTER_NAME = translators.en.formatPeriod(LAST_QUARTER);
@@ -60,7 +61,7 @@ test('filing freezes the figures until it is undone', async ({ page, owner }) =>
   await getButton(page, 'Yes, mark as filed').click();
   await expect(getVisibleText(page, `${LAST_QUARTER_NAME} is marked as filed`)).toBeVisible();
 
-  await addExpense(owner, LAST_QUARTER.endDate);
+  await createExpense(owner, { date: LAST_QUARTER.endDate });
   await expect(getButton(page, /Entered after filing/)).toBeVisible();
   await expect(getButton(page, 'Copy box 14 VAT: 61.73')).toBeVisible();
 
@@ -73,7 +74,7 @@ test('figures that change during the confirmation are not filed', async ({ page,
   await openReturnFromHome(page, owner);
   await getButton(page, 'Mark as filed').click();
 
-  await addExpense(owner, LAST_QUARTER.endDate);
+  await createExpense(owner, { date: LAST_QUARTER.endDate });
   await getButton(page, 'Yes, mark as filed').click();
 
   await expect(page.getByText(/The figures changed since you saw them/)).toBeVisible();
@@ -93,7 +94,7 @@ test('filing needs a connection', async ({ page, context, owner }) => {
 
 test('a late entry is listed separately and leads to its fix', async ({ page, owner }) => {
   await fileReturn(owner, LAST_QUARTER);
-  await addExpense(owner, LAST_QUARTER.endDate);
+  await createExpense(owner, { date: LAST_QUARTER.endDate });
   await signIn(page, owner.email);
   await page.goto(`/vat-returns/${getQuarter(0).startDate}`);
 

@@ -7,8 +7,7 @@ import { TestAccount } from '@test/test-account';
 
 import { defineCaptures } from '../support/capture';
 import { getApiUrl, signIn } from '../support/fixtures';
-
-const LONG_NAME = 'Al Marjan International General Trading and Contracting L.L.C';
+import { LONG_NAME } from '../support/overflow-account';
 
 function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).filter({ visible: true }).first().click();

@@ -1,16 +1,11 @@
-import type { Locator } from '@playwright/test';
-
 import { TestAccount } from '@test/test-account';
 
 import { defineCaptures } from '../support/capture';
+import { createExpense } from '../support/expenses';
 import { getApiUrl, signIn } from '../support/fixtures';
-import { addExpense, fileReturn, getQuarter, issueSale } from '../support/vat-returns';
-
-const LONG_NAME = 'Al Maktaba Al Kubra Building Materials and Contracting L.L.C';
-
-function scrollToTop(locator: Locator): Promise<void> {
-  return locator.first().evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
+import { LONG_NAME } from '../support/overflow-account';
+import { scrollToTop } from '../support/scroll';
+import { fileReturn, getQuarter, issueSale } from '../support/vat-returns';
 
 defineCaptures('vat returns of a year', async ({ page, language, t, capture }) => {
   await signIn(page, 'consultant@example.com', language);
@@ -40,7 +35,7 @@ defineCaptures('vat return with late entries', async ({ page, language, t, captu
   const customerId = await account.createCustomer({ name: LONG_NAME });
   await issueSale(account, filedQuarter.endDate, 2_205_000_000, { customerId });
   await issueSale(account, getQuarter(0).startDate, 50000, { supplyDate: lastQuarter.endDate });
-  await addExpense(account, lastQuarter.startDate);
+  await createExpense(account, { date: lastQuarter.startDate });
   const clickText = (text: string) => page.getByRole('button', { name: text }).last().click();
 
   await signIn(page, account.email, language);
@@ -68,6 +63,11 @@ defineCaptures('vat return with late entries', async ({ page, language, t, captu
 
   await clickText(t('vatReturn.file.action'));
   await capture('vat-file');
+  await page.context().setOffline(true);
+  await clickText(t('vatReturn.file.confirm'));
+  await page.getByText(t('vatReturn.file.offline')).waitFor();
+  await capture('vat-file-offline');
+  await page.context().setOffline(false);
   await clickText(t('vatReturn.file.confirm'));
   await page.getByText(t('vatReturn.frozenNotice')).waitFor();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });

@@ -20,11 +20,6 @@ export function issueSale(
   return account.issueInvoice({ issueDate, lines, ...overrides });
 }
 
-export async function addExpense(account: TestAccount, date: string): Promise<void> {
-  const expense = { date, category: 'supplies', netFils: 8000, vatFils: 400 };
-  await account.sendRequest('PUT', `/expenses/${randomUUID()}`, expense);
-}
-
 export async function fileReturn(account: TestAccount, period: Period): Promise<void> {
   const route = `/reports/vat-return?${new URLSearchParams({ ...period })}`;
   const { boxes } = await account.sendRequest<VatReturnReport>('GET', route);

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 
 import type { Expense } from '@/api/schema';
+import type { RowGroup } from '@/components/data/grouped-list';
 import { useMonthGroups } from '@/components/data/use-month-groups';
 import { useSearch } from '@/components/data/use-search';
 import { ListScreen } from '@/components/layout/list-screen';
@@ -22,10 +23,20 @@ function getExpenseDate(expense: Expense): string {
   return expense.date;
 }
 
+/** The titles state the VAT basis, because Home and the reports exclude VAT. */
+function useExpenseGroups<Row extends Expense>(rows: readonly Row[]): RowGroup<Row>[] {
+  const { t, joinParts } = useTranslation();
+  const basisText = useBusiness()?.vatRegistered && t('expenses.includesVat');
+  const groups = useMonthGroups<Row>(rows, getExpenseDate, calculatePaidFils);
+  return useMemo(
+    () => groups.map((group) => ({ ...group, title: joinParts(group.title, basisText) })),
+    [groups, joinParts, basisText],
+  );
+}
+
 export function ExpensesScreen(): ReactNode {
   const { t } = useTranslation();
   const { refresh } = useRefresh();
-  const business = useBusiness();
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<ExpenseCategory | null>(null);
   const expenses = useRecords('expenses');
@@ -36,7 +47,7 @@ export function ExpensesScreen(): ReactNode {
     () => matchingExpenses.filter((expense) => category === null || expense.category === category),
     [matchingExpenses, category],
   );
-  const groups = useMonthGroups(rows, getExpenseDate, calculatePaidFils);
+  const groups = useExpenseGroups(rows);
   const createAction = {
     label: t('expenses.create'),
     onPress: () => router.push('/expenses/edit'),
@@ -51,9 +62,6 @@ export function ExpensesScreen(): ReactNode {
     <ListScreen
       variant="tab"
       title={t('expenses.title')}
-      subtitle={
-        business?.vatRegistered && expenses.length > 0 ? t('expenses.includesVat') : undefined
-      }
       actions={
         <Button
           variant="link"

@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import type { ReportDocument } from '@/api/schema';
 import { ListRow, type ListRowProps } from '@/components/data/list-row';
 import { Tile } from '@/components/ui/tile';
+import { CATEGORY_ICONS } from '@/features/expenses';
 import { useTranslation } from '@/i18n';
 
 const DOCUMENT_TYPES = {
   invoice: { icon: 'document-text-outline', tone: 'income', path: '/invoices/' },
   credit_note: { icon: 'arrow-undo-outline', tone: 'warning', path: '/credit-notes/' },
-  expense: { icon: 'wallet-outline', tone: 'info', path: '/expenses/edit?id=' },
+  expense: { icon: 'wallet-outline', tone: 'primary', path: '/expenses/edit?id=' },
 } as const;
 
 interface ReportDocumentRowProps extends Partial<ListRowProps> {
@@ -24,7 +25,7 @@ export function ReportDocumentRow({ document, ...rowProps }: ReportDocumentRowPr
   const categoryName = category && t(`common.expenseCategory.${category}`);
   return (
     <ListRow
-      leading={<Tile icon={icon} tone={tone} />}
+      leading={<Tile icon={category ? CATEGORY_ICONS[category] : icon} tone={tone} />}
       title={partyName ?? categoryName ?? t('common.walkInCustomer')}
       subtitle={joinParts(partyName && categoryName, number, formatDate(date))}
       amountFils={amountFils}

@@ -5,12 +5,20 @@ import { ListRow } from '@/components/data/list-row';
 import { RowCard } from '@/components/ui/card';
 import { Tile } from '@/components/ui/tile';
 import { useTranslation } from '@/i18n';
+import { useRecords } from '@/sync';
 
 export function ReportLinks({ isVatRegistered }: { isVatRegistered: boolean }): ReactNode {
   const { t } = useTranslation();
+  const invoices = useRecords('invoices');
+  const vatReturns = useRecords('vatReturns');
+  // A business that cancelled its registration still has a last return to file and old ones to read.
+  const hasReturns =
+    isVatRegistered ||
+    vatReturns.length > 0 ||
+    invoices.some(({ number, vatRegistered }) => number !== null && vatRegistered);
   return (
     <RowCard>
-      {isVatRegistered && (
+      {hasReturns && (
         <ListRow
           hasChevron
           leading={<Tile icon="calculator-outline" />}

@@ -7,6 +7,7 @@ import { PeriodPicker } from '@/components/form/period-picker';
 import { createPeriodSelection, type PeriodSelection } from '@/components/form/period-selection';
 import { Screen } from '@/components/layout/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
 import { ServerData } from '@/features/sync-status';
 import { useTranslation } from '@/i18n';
 import { useBusiness, useRefresh, useToday } from '@/sync';
@@ -52,7 +53,6 @@ function BusinessReports({ business }: { business: Business }): ReactNode {
     <Screen
       variant="tab"
       title={t('common.tabs.reports')}
-      subtitle={vatRegistered ? undefined : t('reports.profitAndLoss')}
       actions={
         <View className="-me-2.5">
           <ExportButton buildReport={buildReport} />
@@ -60,6 +60,11 @@ function BusinessReports({ business }: { business: Business }): ReactNode {
       }
       onRefresh={refresh}
     >
+      {!vatRegistered && (
+        <Text role="heading" weight="semibold">
+          {t('reports.profitAndLoss')}
+        </Text>
+      )}
       {vatRegistered && (
         <SegmentedControl
           label={t('reports.report')}

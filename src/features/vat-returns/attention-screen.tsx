@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/notice';
 import { Avatar, Tile } from '@/components/ui/tile';
 import type { Period } from '@/domain/periods';
 import { sortByKey } from '@/domain/sorting';
+import { calculatePaidFils, CATEGORY_ICONS } from '@/features/expenses';
 import { useTranslation } from '@/i18n';
 import type { InvoiceSummary } from '@/sync';
 
@@ -92,10 +93,10 @@ function ExpenseRow({ expense, kind }: { expense: Expense; kind: AttentionKind }
   const fix = getFix(expense, kind);
   return (
     <ListRow
-      leading={<Tile icon="wallet-outline" tone="info" />}
+      leading={<Tile icon={CATEGORY_ICONS[expense.category]} />}
       title={expense.supplierName ?? t(`common.expenseCategory.${expense.category}`)}
       subtitle={formatDate(expense.date)}
-      amountFils={expense.netFils + (expense.vatTreatment === 'recoverable' ? expense.vatFils : 0)}
+      amountFils={calculatePaidFils(expense)}
       badge={<Badge tone="info" label={t(`vatReturn.attention.${fix.name}`)} />}
       onPress={() => router.push(fix.path)}
     />

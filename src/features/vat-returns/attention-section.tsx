@@ -27,9 +27,15 @@ export function AttentionSection({ period }: { period: Period }): ReactNode {
   const records = useAttentionRecords(period);
   const unsyncedCount = useCommands().length;
   const rows = [
-    { kind: 'unsynced' as const, count: unsyncedCount, onPress: () => router.push('/sync') },
+    {
+      kind: 'unsynced' as const,
+      titleKey: 'syncStatus.unsyncedChanges' as const,
+      count: unsyncedCount,
+      onPress: () => router.push('/sync'),
+    },
     ...ATTENTION_KINDS.map((kind) => ({
       kind,
+      titleKey: `vatReturn.attention.${kind}.title` as const,
       count: records[kind].length,
       onPress: () => openAttentionRecords(period, kind),
     })),
@@ -40,12 +46,12 @@ export function AttentionSection({ period }: { period: Period }): ReactNode {
   return (
     <Section title={t('vatReturn.attention.title')}>
       <RowCard>
-        {rows.map(({ kind, count, onPress }) => (
+        {rows.map(({ kind, titleKey, count, onPress }) => (
           <ListRow
             key={kind}
             hasChevron
             leading={<Tile icon={ICONS[kind]} tone="warning" />}
-            title={t(`vatReturn.attention.${kind}.title`, { count })}
+            title={t(titleKey, { count })}
             subtitle={t(`vatReturn.attention.${kind}.hint`)}
             onPress={onPress}
           />

@@ -12,7 +12,7 @@ import { describeError } from '@/i18n/describe-error';
 import { useServices } from '@/services/context';
 import { ApiError, NetworkError, unwrapResponse, useApi, useCommands, useRefresh } from '@/sync';
 
-import { getFigure } from './form-layout';
+import { describeNetPayable, getFigure } from './form-layout';
 import { DisclosureNotice } from './late-entries-section';
 
 interface FilingSheetProps {
@@ -68,6 +68,7 @@ export function FileSheet(props: FilingSheetProps): ReactNode {
   const hasUnsyncedChanges = useCommands().length > 0;
   const { requestId, failureNotice, send } = useFilingRequest('file', props);
   const { startDate, endDate, boxes, netPayableFils, lateEntries } = props.report;
+  const { labelKey, fils } = describeNetPayable(netPayableFils);
 
   function fileReturn(): Promise<void> {
     const params = { header: { 'Idempotency-Key': requestId } };
@@ -95,11 +96,7 @@ export function FileSheet(props: FilingSheetProps): ReactNode {
           label={t('vatReturn.file.inputVat')}
           amountFils={getFigure(boxes, '13', 'vat')}
         />
-        <DetailRow
-          isEmphasized
-          label={t(netPayableFils < 0 ? 'vatReturn.toReclaim' : 'vatReturn.toPay')}
-          amountFils={Math.abs(netPayableFils)}
-        />
+        <DetailRow isEmphasized label={t(labelKey)} amountFils={fils} />
       </View>
     </ConfirmSheet>
   );

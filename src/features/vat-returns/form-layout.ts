@@ -1,6 +1,7 @@
 import type { BoxCode, BoxColumn, Emirate, VatReturnBox } from '@/api/schema';
 import { EMIRATE_LABELS, type Label } from '@/documents';
 import { formatEditableAmount } from '@/domain/money';
+import type { MessageKey } from '@/i18n/translator';
 
 export interface BoxLayout {
   label: Label;
@@ -125,6 +126,12 @@ export function getFigure(
   const box = boxes.find((candidate) => candidate.code === code);
   if (!box) throw new Error(`The return has no box with code=${code}`);
   return column === 'vat' ? box.vatFils : box.amountFils;
+}
+
+/** Box 14 without its sign: a negative figure reads as VAT to reclaim. */
+export function describeNetPayable(netPayableFils: number): { labelKey: MessageKey; fils: number } {
+  const labelKey = netPayableFils < 0 ? 'vatReturn.toReclaim' : 'vatReturn.toPay';
+  return { labelKey, fils: Math.abs(netPayableFils) };
 }
 
 /** A number that a form field accepts: no currency, no grouping, and an ASCII minus sign. */

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import type { VatPeriod, VatPeriodStatus } from '@/api/schema';
 import { Badge } from '@/components/ui/badge';
 import type { IconName } from '@/components/ui/icon';
-import { getToday } from '@/domain/dates';
 import { type Translator, useTranslation } from '@/i18n';
 import { useToday } from '@/sync';
 import type { Tone } from '@/theme/tokens';
 
-import { getCurrentStatus } from './periods';
+import { getCurrentStatus, getFilingDate } from './periods';
 
 export const STATUS_STYLES: Record<VatPeriodStatus, { tone: Tone; icon: IconName }> = {
   open: { tone: 'info', icon: 'hourglass-outline' },
@@ -19,10 +18,6 @@ export const STATUS_STYLES: Record<VatPeriodStatus, { tone: Tone; icon: IconName
 
 export function usePeriodStatus(period: VatPeriod): VatPeriodStatus {
   return getCurrentStatus(period, useToday());
-}
-
-export function getFilingDate(filedAt: string): string {
-  return getToday(new Date(filedAt));
 }
 
 /** The date that matters in `status`, such as "File by 28 Jan". */

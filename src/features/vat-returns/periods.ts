@@ -1,4 +1,5 @@
 import type { VatPeriod, VatPeriodStatus } from '@/api/schema';
+import { getToday } from '@/domain/dates';
 
 /** The only period that can be filed, once it has ended. */
 export function findOldestUnfiled(periods: readonly VatPeriod[]): VatPeriod | undefined {
@@ -15,4 +16,9 @@ export function getCurrentStatus(period: VatPeriod, today: string): VatPeriodSta
   if (period.status === 'filed') return 'filed';
   if (today <= period.endDate) return 'open';
   return today <= period.dueDate ? 'due' : 'late';
+}
+
+/** The date in Dubai of the instant `filedAt`. */
+export function getFilingDate(filedAt: string): string {
+  return getToday(new Date(filedAt));
 }

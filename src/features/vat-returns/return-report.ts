@@ -7,11 +7,11 @@ import {
   type TableCell,
   type TableRow,
 } from '@/documents';
-import { getToday } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
-import { type MessageKey, translators } from '@/i18n/translator';
+import { getBilingualLabel } from '@/i18n/translator';
 
-import { BOX_LAYOUTS, FORM_SECTIONS, getFigure } from './form-layout';
+import { BOX_LAYOUTS, describeNetPayable, FORM_SECTIONS, getFigure } from './form-layout';
+import { getFilingDate } from './periods';
 
 const REPORT_LABELS = {
   title: { en: 'VAT Return', ar: 'الإقرار الضريبي' },
@@ -24,10 +24,6 @@ const REPORT_LABELS = {
   },
 } satisfies Record<string, Label>;
 
-function translateToBoth(key: MessageKey): Label {
-  return { en: translators.en.t(key), ar: translators.ar.t(key) };
-}
-
 function buildRow({ boxes }: VatReturnReport, code: BoxCode): TableRow {
   const { label, columns, isTotal } = BOX_LAYOUTS[code];
   const buildCell = (column: BoxColumn): TableCell =>
@@ -35,12 +31,14 @@ function buildRow({ boxes }: VatReturnReport, code: BoxCode): TableRow {
   return { cells: [code, label, buildCell('amount'), buildCell('vat')], isTotal };
 }
 
+function describeFiling(filedAt: string | null): Label {
+  if (filedAt === null) return REPORT_LABELS.unfiled;
+  const date = formatDocumentDate(getFilingDate(filedAt));
+  return { en: `Marked as filed on ${date}.`, ar: 'سُجّل تقديم هذا الإقرار.' };
+}
+
 function buildFootnotes({ filedAt, lateEntries }: VatReturnReport): Label[] {
-  const footnotes = [REPORT_LABELS.unfiled, translateToBoth('vatReturn.notRecordedNote')];
-  if (filedAt !== null) {
-    const date = formatDocumentDate(getToday(new Date(filedAt)));
-    footnotes[0] = { en: `Marked as filed on ${date}.`, ar: 'سُجّل تقديم هذا الإقرار.' };
-  }
+  const footnotes = [describeFiling(filedAt), getBilingualLabel('vatReturn.notRecordedNote')];
   if (lateEntries.documentCount > 0) {
     const amount = formatMoney(lateEntries.outputVatFils - lateEntries.inputVatFils);
     footnotes.push({
@@ -48,18 +46,17 @@ function buildFootnotes({ filedAt, lateEntries }: VatReturnReport): Label[] {
       ar: 'تشمل الخانة 14 ضريبة مستندات تاريخها في فترات سابقة.',
     });
   }
-  if (lateEntries.needsDisclosure) footnotes.push(translateToBoth('vatReturn.late.disclosure'));
+  if (lateEntries.needsDisclosure) footnotes.push(getBilingualLabel('vatReturn.late.disclosure'));
   return footnotes;
 }
 
 export function buildReturnReport(report: VatReturnReport, business: Business): Report {
-  const { netPayableFils } = report;
-  const figureKey = netPayableFils < 0 ? 'vatReturn.toReclaim' : 'vatReturn.toPay';
+  const { labelKey, fils } = describeNetPayable(report.netPayableFils);
   return {
     seller: business,
     title: REPORT_LABELS.title,
     period: report,
-    figures: [{ label: translateToBoth(figureKey), fils: Math.abs(netPayableFils) }],
+    figures: [{ label: getBilingualLabel(labelKey), fils }],
     tables: FORM_SECTIONS.map(({ title, codes }) => ({
       title,
       columns: [

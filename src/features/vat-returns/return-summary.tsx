@@ -9,8 +9,10 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useTranslation } from '@/i18n';
 
+import { describeNetPayable } from './form-layout';
 import { openReturn } from './navigation';
-import { getFilingDate, StatusBadge, usePeriodStatus } from './period-status';
+import { StatusBadge, usePeriodStatus } from './period-status';
+import { getFilingDate } from './periods';
 
 interface ReturnSummaryProps {
   report: VatReturnReport;
@@ -21,12 +23,13 @@ export function ReturnSummary({ report, oldestUnfiled }: ReturnSummaryProps): Re
   const { t, formatDate, formatPeriod } = useTranslation();
   const status = usePeriodStatus(report);
   const { netPayableFils, filedAt } = report;
+  const { labelKey, fils } = describeNetPayable(netPayableFils);
   const hasEnded = status === 'due' || status === 'late';
   return (
     <>
       <FigureCard
-        label={t(netPayableFils < 0 ? 'vatReturn.toReclaim' : 'vatReturn.toPay')}
-        amountFils={Math.abs(netPayableFils)}
+        label={t(labelKey)}
+        amountFils={fils}
         color={netPayableFils < 0 ? 'income' : 'vat'}
         badge={<StatusBadge status={status} />}
       >

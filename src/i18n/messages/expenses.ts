@@ -3,7 +3,7 @@ import { defineMessages } from '../define-messages';
 export const expenses = defineMessages(
   {
     title: 'Expenses',
-    includesVat: 'Paid, including VAT',
+    includesVat: 'with VAT',
     searchPlaceholder: 'Supplier, note or amount',
     create: 'Add expense',
     newTitle: 'New expense',
@@ -67,7 +67,7 @@ export const expenses = defineMessages(
   },
   {
     title: 'المصروفات',
-    includesVat: 'المدفوع شاملًا الضريبة',
+    includesVat: 'مع الضريبة',
     searchPlaceholder: 'المورّد أو الملاحظة أو المبلغ',
     create: 'إضافة مصروف',
     newTitle: 'مصروف جديد',

@@ -62,7 +62,7 @@ export const reports = defineMessages(
     dashboard: {
       sales: 'Sales this month',
       expenses: 'Expenses this month',
-      excludesVat: 'Excluding VAT',
+      excludesVat: 'Before VAT',
       vatDue: { quarter: 'VAT due this quarter', month: 'VAT due this month' },
       vatRefundable: { quarter: 'VAT refundable this quarter', month: 'VAT refundable this month' },
       loadFailed: 'This month’s figures could not be loaded',
@@ -140,7 +140,7 @@ export const reports = defineMessages(
       subtitle: 'مستحقاتك حسب أيام التأخير',
       asOf: 'كما في %{date}',
       outstanding: 'المبالغ المستحقة',
-      lateCustomers: 'الأَولى بالتذكير',
+      lateCustomers: 'من تذكّره أولًا',
       buckets: {
         not_due: 'لم يحن موعدها',
         days_1_to_30: 'تأخير 1 إلى 30 يومًا',
@@ -153,7 +153,7 @@ export const reports = defineMessages(
     dashboard: {
       sales: 'مبيعات الشهر',
       expenses: 'مصروفات الشهر',
-      excludesVat: 'دون الضريبة',
+      excludesVat: 'قبل الضريبة',
       vatDue: { quarter: 'ضريبة هذا الربع', month: 'ضريبة هذا الشهر' },
       vatRefundable: { quarter: 'ضريبة تستردها هذا الربع', month: 'ضريبة تستردها هذا الشهر' },
       loadFailed: 'تعذّر تحميل أرقام هذا الشهر',

@@ -62,7 +62,6 @@ export const vatReturn = defineMessages(
       doneTitle: 'All done',
       doneMessage: 'Nothing is left on this list.',
       unsynced: {
-        title: { one: '1 change is not synced', other: '%{count} changes are not synced' },
         hint: 'These figures do not include unsynced changes.',
       },
       drafts: {
@@ -123,7 +122,7 @@ export const vatReturn = defineMessages(
       inputVat: 'VAT recoverable (box 13)',
       confirm: 'Yes, mark as filed',
       done: '%{period} is marked as filed',
-      unsynced: 'Some changes are not synced. Any for this period will go into your next return.',
+      unsynced: 'Some changes have not synced. Any for this period will go into your next return.',
       offline: 'Connect to the internet to mark this return as filed.',
     },
     undo: {
@@ -155,8 +154,8 @@ export const vatReturn = defineMessages(
     notRegistered: {
       title: 'لا إقرارات ضريبية عليك',
       message:
-        'تقدّم الإقرارات المنشآت المسجّلة في الضريبة فقط. عندما تسجّل، أضف رقمك الضريبي لتظهر إقراراتك هنا.',
-      action: 'فتح بيانات المنشأة',
+        'لا يقدّم الإقرارات إلا نشاط مسجّل في الضريبة. عندما تسجّل، أضف رقم التسجيل الضريبي لتظهر إقراراتك هنا.',
+      action: 'فتح بيانات النشاط',
     },
     cycle: {
       title: 'الفترات الضريبية',
@@ -196,13 +195,6 @@ export const vatReturn = defineMessages(
       doneTitle: 'اكتمل كل شيء',
       doneMessage: 'لم يبقَ شيء في هذه القائمة.',
       unsynced: {
-        title: {
-          one: 'تغيير واحد لم يُزامَن',
-          two: 'تغييران لم يُزامَنا',
-          few: '%{count} تغييرات لم تُزامَن',
-          many: '%{count} تغييرًا لم يُزامَن',
-          other: '%{count} تغيير لم يُزامَن',
-        },
         hint: 'هذه الأرقام لا تشمل ما لم يُزامَن.',
       },
       drafts: {
@@ -272,9 +264,9 @@ export const vatReturn = defineMessages(
     file: {
       action: 'تسجيل التقديم',
       title: 'هل قدّمت إقرار %{period}؟',
-      message: 'درهمي لا يرسل إقرارك. قدّمه في إمارات تاكس أولًا، ثم سجّل تقديمه لتثبيت هذه الأرقام.',
+      message: 'لا يرسل درهمي إقرارك. قدّمه في إمارات تاكس أولًا، ثم سجّل تقديمه لتثبيت هذه الأرقام.',
       outputVat: 'الضريبة المستحقة (الخانة 12)',
-      inputVat: 'الضريبة المستردة (الخانة 13)',
+      inputVat: 'القابلة للاسترداد (الخانة 13)',
       confirm: 'نعم، سجّل التقديم',
       done: 'سُجّل تقديم إقرار %{period}',
       unsynced: 'بعض التغييرات لم تُزامَن، وما يخص هذه الفترة منها سيدخل في إقرارك التالي.',
@@ -283,7 +275,7 @@ export const vatReturn = defineMessages(
     undo: {
       action: 'التراجع عن التقديم',
       title: 'هل تريد التراجع عن التقديم؟',
-      message: 'ستعود الأرقام لتتبع سجلاتك. هذا لا يغيّر ما أرسلته إلى الهيئة.',
+      message: 'ستُحسب الأرقام من سجلاتك مجددًا، ولن يتغيّر ما أرسلته إلى الهيئة.',
       done: 'أُلغي تسجيل تقديم إقرار %{period}',
       offline: 'اتصل بالإنترنت للتراجع عن التقديم.',
     },
