@@ -76,3 +76,17 @@ defineCaptures('plans: statuses', async ({ page, language, t, capture }) => {
   await getButton(page, t('plans.action.renew', { plan: t('plans.names.standard') })).click();
   await capture('plan-offline');
 });
+
+defineCaptures('plans: loading and error', async ({ page, language, t, capture }) => {
+  await signIn(page, (await TestAccount.create(getApiUrl())).email, language);
+  const plansUrl = `${getApiUrl()}/plans`;
+  await page.route(plansUrl, () => {});
+  await page.goto('/plan');
+  await page.getByRole('heading', { name: t('plans.title'), exact: true }).waitFor();
+  await capture('plan-loading');
+
+  await page.route(plansUrl, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await getButton(page, t('common.retry')).waitFor();
+  await capture('plan-error');
+});

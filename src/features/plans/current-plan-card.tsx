@@ -29,7 +29,7 @@ export function CurrentPlanCard({ entitlement }: { entitlement: Entitlement }): 
           <Text variant="secondary" color="on-header-muted">
             {t('plans.currentPlan')}
           </Text>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
             <Text role="heading" variant="title" color="on-header">
               {t(`plans.names.${planId}`)}
             </Text>

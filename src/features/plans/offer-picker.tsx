@@ -88,7 +88,7 @@ function OfferCard({ offer, isCurrent, isSelected, onPress }: OfferCardProps): R
         </View>
         <View className="flex-row gap-2">
           <Text variant="secondary" color="muted" className="flex-1">
-            {t(`plans.taglines.${plan.id}`)}
+            {t(`plans.taglines.${plan.id}`, { limit: plan.monthlyInvoiceLimit ?? '' })}
           </Text>
           <Text variant="secondary" color="muted">
             {t(`plans.perPeriod.${period}`)}

@@ -11,8 +11,8 @@ export const plans = defineMessages(
     names: { free: 'Free', standard: 'Standard', pro: 'Pro' },
     taglines: {
       free: 'For getting started',
-      standard: 'For a growing business',
-      pro: 'No limits at all',
+      standard: '%{limit} invoices a month, and report PDFs',
+      pro: 'No limits, and files for your accountant',
     },
     status: { active: 'Active', past_due: 'Payment due', cancelled: 'Cancelled' },
     usage: {
@@ -125,7 +125,11 @@ export const plans = defineMessages(
     included: 'مشمول',
     notIncluded: 'غير مشمول',
     names: { free: 'المجانية', standard: 'القياسية', pro: 'الاحترافية' },
-    taglines: { free: 'لبداية نشاطك', standard: 'لنشاط ينمو', pro: 'بلا أي حدود' },
+    taglines: {
+      free: 'لبداية نشاطك',
+      standard: '%{limit} فاتورة شهريًا، وتقارير PDF',
+      pro: 'بلا حدود، مع ملفات لمحاسبك',
+    },
     status: { active: 'سارية', past_due: 'الدفع متأخر', cancelled: 'ملغاة' },
     usage: {
       invoices: 'فواتير هذا الشهر',
@@ -198,8 +202,8 @@ export const plans = defineMessages(
       archive: 'أرشيف كامل لسجلاتك',
     },
     action: {
-      upgrade: 'الترقية إلى %{plan}',
-      downgrade: 'الانتقال إلى %{plan}',
+      upgrade: 'الترقية إلى الباقة %{plan}',
+      downgrade: 'الانتقال إلى الباقة %{plan}',
       renew: 'تجديد الباقة %{plan}',
       requested: 'أُرسل الطلب',
     },
