@@ -14,6 +14,7 @@ from dirhami.writes.write import Write
 
 
 async def save_draft(write: Write, invoice_id: UUID, body: InvoiceInput) -> None:
+    await preload_draft(write, invoice_id, body)
     draft = await build_draft(write, await get_business(write), invoice_id, body)
     await get_customer(write, draft)
     write.save(draft)
@@ -24,6 +25,12 @@ async def delete_draft(write: Write, invoice_id: UUID) -> None:
     if invoice is not None:
         check_is_draft(invoice)
     await write.delete(InvoiceRow, invoice_id)
+
+
+async def preload_draft(write: Write, invoice_id: UUID, body: InvoiceInput) -> None:
+    await write.preload(
+        {BusinessRow: write.user.id, InvoiceRow: invoice_id, CustomerRow: body.customer_id}
+    )
 
 
 def check_is_draft(invoice: InvoiceRow) -> None:

@@ -8,7 +8,7 @@ from dirhami.customers.models import CustomerRow
 from dirhami.domain.enums import InvoiceFormat
 from dirhami.domain.invoice_rules import is_simplified_format_allowed
 from dirhami.errors import ErrorCode, InvalidInputError
-from dirhami.invoices.drafts import build_draft, get_customer
+from dirhami.invoices.drafts import build_draft, get_customer, preload_draft
 from dirhami.invoices.models import InvoiceRow
 from dirhami.invoices.schemas import CustomerSnapshot, IssueInput, SellerSnapshot
 from dirhami.invoices.service import save_with_balance
@@ -18,6 +18,7 @@ from dirhami.writes.write import Write
 
 
 async def issue_invoice(write: Write, invoice_id: UUID, body: IssueInput) -> None:
+    await preload_draft(write, invoice_id, body)
     business = await get_business(write)
     invoice = await build_draft(write, business, invoice_id, body)
     customer = await get_customer(write, invoice)

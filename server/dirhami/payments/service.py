@@ -12,6 +12,9 @@ from dirhami.writes.write import Write
 
 
 async def record_payment(write: Write, body: PaymentInput) -> None:
+    await write.preload(
+        {BusinessRow: write.user.id, InvoiceRow: body.invoice_id, PaymentRow: body.id}
+    )
     invoice = await get_active_invoice(write, body.invoice_id)
     await add_payment(write, await get_business(write), invoice, body)
 

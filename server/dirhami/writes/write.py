@@ -1,12 +1,12 @@
 """The state of one write transaction, which services use to read and change a user's records."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import date, datetime
 from functools import cache
-from typing import TypeVar
+from typing import Any, TypeVar, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from dirhami.accounts.models import UserRow
@@ -20,9 +20,15 @@ RowT = TypeVar("RowT", bound=RecordRow)
 
 
 @cache
-def select_record(model: type[RowT]) -> Select[RowT]:
-    """Session.get would build and hash this statement again on every call."""
-    return select(model).where(model.user_id == bindparam("user_id"), model.id == bindparam("id"))
+def select_records(models: tuple[type[RecordRow], ...]) -> Select[*tuple[Any, ...]]:
+    """One row: the user's id, then a record or None per model. Ids are bound by table name."""
+    statement = (
+        select(UserRow.id, *models).select_from(UserRow).where(UserRow.id == bindparam("user_id"))
+    )
+    for model in models:
+        is_record = and_(model.user_id == UserRow.id, model.id == bindparam(model.__tablename__))
+        statement = statement.outerjoin(model, is_record)
+    return statement
 
 
 class Write:
@@ -41,10 +47,19 @@ class Write:
         self.now = now
         self.today = get_dubai_date(now)
         self.changed_rows: set[RecordRow] = set()
+        self._loaded_rows: dict[tuple[type[RecordRow], UUID | None], RecordRow | None] = {}
+
+    async def preload(self, ids_by_model: Mapping[type[RecordRow], UUID | None]) -> None:
+        """Read several records in one statement, so that find needs none for them."""
+        ids = {model.__tablename__: record_id for model, record_id in ids_by_model.items()}
+        statement = select_records(tuple(ids_by_model))
+        _, *rows = (await self.session.execute(statement, {"user_id": self.user.id, **ids})).one()
+        self._loaded_rows.update(zip(ids_by_model.items(), rows, strict=True))
 
     async def find(self, model: type[RowT], record_id: UUID) -> RowT | None:
-        parameters = {"user_id": self.user.id, "id": record_id}
-        return await self.session.scalar(select_record(model), parameters)
+        if (model, record_id) not in self._loaded_rows:
+            await self.preload({model: record_id})
+        return cast("RowT | None", self._loaded_rows[model, record_id])
 
     async def find_all(self, model: type[RowT], *conditions: ColumnElement[bool]) -> Sequence[RowT]:
         query = select(model).where(model.user_id == self.user.id, *conditions)

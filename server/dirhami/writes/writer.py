@@ -48,9 +48,9 @@ async def lock_user(session: AsyncSession, user_id: UUID, expected_epoch: UUID |
     row = (await session.execute(LOCK_USER, parameters)).first()
     if row is None:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, f"user_id={user_id} does not exist")
-    user, epoch = row
+    user: UserRow = row.UserRow
     if expected_epoch is not None:
-        check_database_epoch(epoch, expected_epoch)
+        check_database_epoch(row.epoch, expected_epoch)
     return user
 
 
