@@ -22,8 +22,12 @@ from dirhami.suppliers.router import router as suppliers_router
 from dirhami.vat_returns.router import router as vat_returns_router
 from dirhami.web.lifespan import run_lifespan
 
+# A request is matched against each route in order, so the most frequent come first.
 ROUTERS = [
     health_router,
+    invoices_router,
+    payments_router,
+    changes_router,
     auth_router,
     accounts_router,
     plans_router,
@@ -31,14 +35,11 @@ ROUTERS = [
     customers_router,
     items_router,
     suppliers_router,
-    invoices_router,
-    payments_router,
     credit_notes_router,
     expenses_router,
     vat_returns_router,
     media_router,
     exports_router,
-    changes_router,
     reports_router,
 ]
 
