@@ -19,7 +19,7 @@ export function ReceivableRow({ receivable }: { receivable: Receivable }): React
     <ListRow
       leading={<Avatar name={customer?.name ?? null} />}
       title={name}
-      subtitle={t('customers.invoiceCount', { count: receivable.invoiceCount })}
+      subtitle={t('customers.unpaidCount', { count: receivable.invoiceCount })}
       amountFils={receivable.balanceFils}
       badge={
         customer?.sync ? (

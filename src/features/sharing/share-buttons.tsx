@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { useTranslation } from '@/i18n';
@@ -12,10 +12,15 @@ const CHANNELS = [
   { channel: 'other', icon: 'share-outline', labelKey: 'sharing.viaOther' },
 ] as const;
 
+/** Below this width, in points at normal text size, the three labels leave no room for icons. */
+const ICON_MIN_SCREEN_WIDTH = 300;
+
 /** WhatsApp, Email and Other, side by side. */
 export function ShareButtons({ share }: { share: DocumentShare }): ReactNode {
   const { t } = useTranslation();
   const shareDocument = useShareDocument(share);
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= ICON_MIN_SCREEN_WIDTH;
   return (
     <View className="flex-row gap-2">
       {CHANNELS.map(({ channel, icon, labelKey }) => (
@@ -24,7 +29,7 @@ export function ShareButtons({ share }: { share: DocumentShare }): ReactNode {
           isCompact
           variant="secondary"
           className="shrink grow"
-          icon={icon}
+          icon={hasIcons ? icon : undefined}
           label={t(`sharing.${channel}`)}
           accessibilityLabel={t(labelKey)}
           onPress={() => shareDocument(channel)}

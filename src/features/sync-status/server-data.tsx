@@ -36,7 +36,8 @@ export function DataAgeNotice({ query, isCompact = false }: DataAgeNoticeProps):
   const { t, formatAge } = useTranslation();
   const isOffline = !useSyncStatus().isOnline || query.error instanceof NetworkError;
   if (query.updatedAt === null || (!isOffline && !query.error)) return null;
-  const messageKey = isOffline ? 'syncStatus.dataAge' : 'syncStatus.staleData';
+  const offlineKey = isCompact ? 'syncStatus.lastUpdated' : 'syncStatus.dataAge';
+  const messageKey = isOffline ? offlineKey : 'syncStatus.staleData';
   const message = t(messageKey, { time: formatAge(query.updatedAt) });
   if (!isCompact) return <Notice icon="time-outline" message={message} />;
   return (

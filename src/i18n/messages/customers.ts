@@ -12,7 +12,7 @@ export const customers = defineMessages(
     trnHint: 'Only if the customer is registered for VAT.',
     filters: { all: 'All', owing: 'Owes you', archived: 'Archived' },
     totalOwed: 'Total owed to you',
-    invoiceCount: { one: '1 invoice', other: '%{count} invoices' },
+    unpaidCount: { one: '1 unpaid invoice', other: '%{count} unpaid invoices' },
     daysLate: { one: '1 day late', other: '%{count} days late' },
     dueOn: 'Due %{date}',
     dueToday: 'Due today',
@@ -105,12 +105,12 @@ export const customers = defineMessages(
     trnHint: 'فقط إذا كان العميل مسجلًا في ضريبة القيمة المضافة.',
     filters: { all: 'الكل', owing: 'عليهم مستحقات', archived: 'المؤرشفون' },
     totalOwed: 'إجمالي المستحق لك',
-    invoiceCount: {
-      one: 'فاتورة واحدة',
-      two: 'فاتورتان',
-      few: '%{count} فواتير',
-      many: '%{count} فاتورة',
-      other: '%{count} فاتورة',
+    unpaidCount: {
+      one: 'فاتورة غير مسددة',
+      two: 'فاتورتان غير مسددتين',
+      few: '%{count} فواتير غير مسددة',
+      many: '%{count} فاتورة غير مسددة',
+      other: '%{count} فاتورة غير مسددة',
     },
     daysLate: {
       one: 'متأخرة يومًا',

@@ -26,7 +26,7 @@ export const items = defineMessages(
     searchPlaceholder: 'الاسم أو الوصف',
     create: 'صنف جديد',
     edit: 'تعديل الصنف',
-    namePlaceholder: 'استشارة، قص شعر، إسمنت…',
+    namePlaceholder: 'مثل استشارة أو قص شعر أو إسمنت',
     priceIncludesVat: 'السعر شامل الضريبة',
     priceIncludesVatHint: 'فعّله للأسعار التي تعرضها على المستهلكين.',
     includingVat: 'شامل ضريبة 5%',

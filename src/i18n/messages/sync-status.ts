@@ -26,6 +26,7 @@ export const syncStatus = defineMessages(
     discardMessage: 'It was never saved, and it will be removed from this phone.',
     allSynced: { title: 'Everything is synced', message: 'All your changes are safely stored.' },
     dataAge: 'You’re offline. These figures are from %{time}.',
+    lastUpdated: 'These figures are from %{time}.',
     staleData: 'These figures could not be updated. They are from %{time}.',
     lost: {
       title: 'Documents to enter again',
@@ -92,6 +93,7 @@ export const syncStatus = defineMessages(
     discardMessage: 'لم يُحفظ هذا التغيير، وسيُزال من هذا الهاتف.',
     allSynced: { title: 'تمت مزامنة كل شيء', message: 'كل تغييراتك محفوظة بأمان.' },
     dataAge: 'أنت غير متصل. آخر تحديث لهذه الأرقام %{time}.',
+    lastUpdated: 'آخر تحديث لهذه الأرقام %{time}.',
     staleData: 'تعذّر تحديث هذه الأرقام. آخر تحديث لها %{time}.',
     lost: {
       title: 'مستندات يلزم إدخالها من جديد',

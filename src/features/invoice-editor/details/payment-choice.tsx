@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Sheet } from '@/components/layout/sheet';
 import { Button } from '@/components/ui/button';
-import { Chip, ChipRow } from '@/components/ui/chip';
+import { Chip } from '@/components/ui/chip';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { PAYMENT_METHODS } from '@/domain/enums';
@@ -64,17 +64,19 @@ export function PaymentChoice(): ReactNode {
       />
       {payment && (
         <>
-          <View role="radiogroup" aria-label={t('editor.payment.method')}>
-            <ChipRow>
-              {PAYMENT_METHODS.map((method) => (
-                <Chip
-                  key={method}
-                  label={t(`common.paymentMethod.${method}`)}
-                  isSelected={method === payment.method}
-                  onPress={() => store.updateDraft({ payment: { ...payment, method } })}
-                />
-              ))}
-            </ChipRow>
+          <View
+            role="radiogroup"
+            aria-label={t('editor.payment.method')}
+            className="flex-row flex-wrap gap-2"
+          >
+            {PAYMENT_METHODS.map((method) => (
+              <Chip
+                key={method}
+                label={t(`common.paymentMethod.${method}`)}
+                isSelected={method === payment.method}
+                onPress={() => store.updateDraft({ payment: { ...payment, method } })}
+              />
+            ))}
           </View>
           {(payment.method !== 'cash' || payment.reference !== '') && (
             <LimitedInput

@@ -74,15 +74,15 @@ function IssueSummary(): ReactNode {
         {context.customer?.name ?? t('common.walkInCustomer')}
       </Text>
       <Money fils={totals.totalFils} variant="title" />
+      {totals.vatFils > 0 && (
+        <Text variant="secondary" color="muted" align="center">
+          {t('editor.confirm.includingVat', { amount: formatMoney(totals.vatFils) })}
+        </Text>
+      )}
       {vatRegistered && (
-        <>
-          <Text variant="secondary" color="muted" align="center">
-            {t('editor.confirm.includingVat', { amount: formatMoney(totals.vatFils) })}
-          </Text>
-          <View className="mt-1.5 flex-row">
-            <Badge tone="info" label={t(`editor.confirm.${format}`)} />
-          </View>
-        </>
+        <View className="mt-1.5 flex-row">
+          <Badge tone="info" label={t(`editor.confirm.${format}`)} />
+        </View>
       )}
     </View>
   );
