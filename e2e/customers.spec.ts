@@ -60,6 +60,26 @@ test('archives and restores a customer with an issued invoice', async ({ page, a
   await expect.poll(readArchived).toBe(false);
 });
 
+test('lists unpaid invoices by what is still owed', async ({ page, account }) => {
+  const invoice = await account.issueInvoice({ customerId: await account.createCustomer() });
+  await account.recordPayment(invoice.id, 10000);
+  await signIn(page, account.email);
+
+  await getButton(page, /Palm Court Clinic/).click();
+
+  await expect(getButton(page, /INV-00001/)).toContainText(/AED\s110\.00.*\sTotal AED\s210\.00/);
+});
+
+test('opens the payment form of a customer’s only unpaid invoice', async ({ page, account }) => {
+  await account.issueInvoice({ customerId: await account.createCustomer() });
+  await signIn(page, account.email);
+  await getButton(page, /Palm Court Clinic/).click();
+
+  await getButton(page, 'Record payment').click();
+
+  await expect(page.getByLabel('Amount received')).toHaveValue('210.00');
+});
+
 test('sends a reminder to the same chat for both forms of a number', async ({ page, account }) => {
   const phones = ['050 123 4567', '+971501234567'];
   for (const [index, phone] of phones.entries()) {

@@ -40,3 +40,13 @@ test('lists who owes, and adds up to the outstanding total', async ({ page, acco
   await expect(getButton(page, /Walk-in customer/)).toContainText('AED 210.00');
   await expect(getButton(page, /Marina Bakery/)).toBeHidden();
 });
+
+test('opens the walk-in sales behind their balance', async ({ page, account }) => {
+  await account.recordPayment((await account.issueInvoice()).id, 10000);
+  await account.issueInvoice({ customerId: await account.createCustomer() });
+  await signIn(page, account.email);
+
+  await getButton(page, /Walk-in customer/).click();
+
+  await expect(getButton(page, /INV-0000\d/)).toHaveText([/AED\s110\.00.*\sTotal AED\s210\.00/]);
+});

@@ -41,20 +41,6 @@ function readRecords(account: TestAccount) {
   return account.sendRequest<ChangeSet>('GET', '/changes?cursor=0');
 }
 
-async function createDraft(account: TestAccount) {
-  const id = randomUUID();
-  const today = getToday();
-  const draft = {
-    format: 'simplified',
-    issueDate: today,
-    supplyDate: today,
-    dueDate: today,
-    lines: [{ id: randomUUID(), description: 'Haircut', quantity: '1', unitPriceFils: 10000 }],
-  };
-  await account.sendRequest('PUT', `/invoices/${id}`, draft);
-  return { id, draft };
-}
-
 test('issues a repeat sale in 5 taps from Home', async ({ page, account }) => {
   const customerId = await account.createCustomer();
   const item = { name: 'Consultation', unitPriceFils: 50000 };
@@ -152,6 +138,47 @@ test('restores unsaved work after a restart, and can start afresh', async ({ pag
   await expect(getFigure(page, 'Total AED 0.00')).toBeVisible();
 });
 
+test('keeps unsaved work out of a duplicate, and for the next new invoice', async ({
+  page,
+  account,
+}) => {
+  const original = await account.issueInvoice();
+  await openEditor(page, account);
+  await addLine(page, 'Colour', '1', '500');
+  await clickButton(page, 'Issue invoice');
+  await page.getByRole('button', { name: 'Confirm and issue' }).waitFor();
+
+  await page.goto(`/invoices/edit?duplicateOf=${original.id}`);
+  await expect(getFigure(page, 'Total AED 210.00')).toBeVisible();
+
+  await page.goto('/invoices/edit');
+  await expect(getFigure(page, 'Total AED 525.00')).toBeVisible();
+});
+
+test('keeps the invoice when its new customer is past the Free limit', async ({
+  page,
+  account,
+}) => {
+  await Promise.all(Array.from({ length: 20 }, () => account.createCustomer()));
+  await openEditor(page, account);
+  await addLine(page, 'Consultation', '2', '100');
+  await clickButton(page, /Walk-in customer/);
+  await page.getByRole('searchbox').fill('Marina Bakery');
+  await clickButton(page, 'Add “Marina Bakery”');
+  await clickButton(page, /^Save$/);
+  await expect(page).toHaveURL('/plan?limit=customers');
+
+  await clickButton(page, 'Upgrade to Standard');
+  await clickButton(page, 'Finish saving');
+  await expect(page).toHaveURL('/invoices/edit');
+  await issueInvoice(page);
+
+  await expect(page).toHaveURL(/\/invoices\/[\da-f-]{36}/);
+  expect((await readRecords(account)).invoices).toMatchObject([
+    { number: 'INV-00001', totalFils: 21000, customerSnapshot: { name: 'Marina Bakery' } },
+  ]);
+});
+
 test('completes an offline issue on reconnect', async ({ page, context, account }) => {
   await openEditor(page, account);
   await addLine(page, 'Consultation', '2', '100');
@@ -218,7 +245,7 @@ test('keeps edits as a new draft when another phone issues the draft', async ({
   page,
   account,
 }) => {
-  const { id, draft } = await createDraft(account);
+  const { id, draft } = await account.createDraft();
   await openEditor(page, account, `?id=${id}`);
   await addLine(page, 'Colour', '1', '200');
   await account.sendRequest('POST', `/invoices/${id}/issue`, {
@@ -237,7 +264,7 @@ test('keeps edits as a new draft when another phone issues the draft', async ({
 });
 
 test('returns to the screen of a draft once it is issued', async ({ page, account }) => {
-  const { id } = await createDraft(account);
+  const { id } = await account.createDraft();
   await signIn(page, account.email);
   await page.getByRole('tab', { name: 'Invoices' }).click();
   await clickButton(page, /Walk-in customer/);

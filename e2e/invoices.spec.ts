@@ -109,14 +109,7 @@ test('search finds an invoice by customer, number and amount', async ({ page, ac
 });
 
 test('a deleted draft leaves the list', async ({ page, account }) => {
-  const today = getToday();
-  await account.sendRequest('PUT', `/invoices/${randomUUID()}`, {
-    format: 'simplified',
-    issueDate: today,
-    supplyDate: today,
-    dueDate: today,
-    lines: [{ id: randomUUID(), description: 'Haircut', quantity: '1', unitPriceFils: 5000 }],
-  });
+  await account.createDraft();
   await signIn(page, account.email);
   await page.getByRole('tab', { name: 'Invoices' }).click();
   await getButton(page, /No number yet/).click();
@@ -151,16 +144,21 @@ test('the sheet of a paid sale sends the invoice and the receipt', async ({ page
   expect(secondMessage.fileName).toBe('RCT-00001.pdf');
 });
 
-test('a link sets the filter of the mounted list', async ({ page, account }) => {
+test('a link replaces the filter and search of the mounted list', async ({ page, account }) => {
   await account.issueInvoice();
   await signIn(page, account.email);
-  await page.getByRole('tab', { name: 'Invoices' }).click();
-  await page.getByRole('radio', { name: 'Draft 0' }).click();
-  await page.getByRole('tab', { name: 'Home' }).click();
 
-  await getButton(page, /^Outstanding/).click();
+  for (const filterLabel of ['Draft 0', 'Unpaid 0']) {
+    await page.getByRole('tab', { name: 'Invoices' }).click();
+    await page.getByRole('searchbox').fill('no such customer');
+    await page.getByRole('radio', { name: filterLabel }).click();
+    await page.getByRole('tab', { name: 'Home' }).click();
 
-  await expect(page.getByRole('radio', { name: 'Unpaid 1' })).toBeChecked();
+    await getButton(page, /^Outstanding/).click();
+
+    await expect(page.getByRole('radio', { name: 'Unpaid 1' })).toBeChecked();
+    await expect(page.getByRole('searchbox')).toHaveValue('');
+  }
 });
 
 test('cancelling the queued issue of a duplicate keeps its draft', async ({

@@ -5,6 +5,7 @@ import type {
   ChangeSet,
   CustomerInput,
   Invoice,
+  InvoiceInput,
   IssueInput,
   PlanId,
   PlanStatus,
@@ -112,6 +113,31 @@ export class TestAccount {
       ...overrides,
     });
     return invoices[0]!;
+  }
+
+  /** Saves a walk-in draft of 1 × AED 100 plus VAT, dated today. */
+  async createDraft(): Promise<{ id: string; draft: InvoiceInput }> {
+    const id = randomUUID();
+    const today = getToday();
+    const draft: InvoiceInput = {
+      format: 'simplified',
+      issueDate: today,
+      supplyDate: today,
+      dueDate: today,
+      lines: [{ id: randomUUID(), description: 'Haircut', quantity: '1', unitPriceFils: 10000 }],
+    };
+    await this.sendRequest('PUT', `/invoices/${id}`, draft);
+    return { id, draft };
+  }
+
+  /** Returns the stored image's path. */
+  async uploadImage(content: Uint8Array): Promise<string> {
+    const body = new FormData();
+    body.append('file', new Blob([new Uint8Array(content)]), 'image.png');
+    const headers = { Authorization: `Bearer ${this.token}` };
+    const response = await fetch(`${this.apiUrl}/media`, { method: 'POST', headers, body });
+    if (!response.ok) throw new Error(`POST /media gave status=${response.status}`);
+    return (await response.json()).path;
   }
 
   async issueInvoices(count: number): Promise<void> {

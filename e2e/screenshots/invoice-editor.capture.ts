@@ -7,8 +7,7 @@ import { TestAccount } from '@test/test-account';
 
 import { type CaptureContext, defineCaptures } from '../support/capture';
 import { getApiUrl, signIn } from '../support/fixtures';
-
-const LONG_NAME = 'Al Noor International General Contracting and Trading L.L.C.';
+import { LONG_NAME } from '../support/overflow-account';
 
 function clickButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).last().click();
@@ -35,6 +34,9 @@ defineCaptures('invoice editor: repeat sale', async ({ page, language, t, captur
   await page.goto('/invoices/edit');
   await page.getByRole('button', { name: 'Palm Court Clinic' }).waitFor();
   await capture('editor-new');
+
+  await clickButton(page, t('editor.customer.walkInHint'));
+  await capture('editor-customer-picker');
 
   await clickButton(page, 'Palm Court Clinic');
   await clickButton(page, 'Brand identity design');

@@ -16,6 +16,10 @@ defineCaptures('invoice list', async ({ page, language, t, capture }) => {
   await page.getByRole('tab', { name: t('common.tabs.invoices') }).click();
   await capture('invoices');
 
+  await page.getByRole('searchbox').fill('zzz');
+  await capture('invoices-no-match');
+
+  await getButton(page, t('common.noMatch.action')).click();
   await selectFilter(t('invoices.unpaid'));
   await capture('invoices-unpaid');
 

@@ -7,13 +7,12 @@ import {
 } from '@playwright/test';
 
 import { translators } from '@/i18n/translator';
-import { readSignInCode, TestAccount } from '@test/test-account';
+import { TestAccount } from '@test/test-account';
 
-export { expect };
+import { getApiUrl } from './api-url';
+import { enterCode, requestCode } from './sign-in-steps';
 
-export function getApiUrl(): string {
-  return process.env.E2E_API_URL!;
-}
+export { expect, getApiUrl };
 
 /** Points a browser context, which stands for one phone, at the test server. */
 export async function prepareContext(context: BrowserContext): Promise<void> {
@@ -46,11 +45,8 @@ export async function signIn(
   // Parallel tests that share a seeded login can use up each other's code.
   await expect(async () => {
     await page.goto('/');
-    await page.getByLabel(t('fields.email'), { exact: true }).fill(email);
-    await page.getByRole('button', { name: t('auth.sendCode') }).click();
-    const codeField = page.getByLabel(t('auth.codeLabel'), { exact: true });
-    await codeField.waitFor({ state: 'attached' });
-    await codeField.fill(await readSignInCode(getApiUrl(), email));
+    await requestCode(page, email, t);
+    await enterCode(page, email, t);
     await page
       .getByRole('tablist')
       .or(page.getByLabel(t('business.tradeName'), { exact: true }))

@@ -25,6 +25,9 @@ export async function selectInvoiceAction(page: Page, label: string): Promise<vo
 
 /** Waits for the share at `index`, counted from the page's load. */
 export async function readSharedMessage(page: Page, index = 0): Promise<SharedMessage> {
-  const handle = await page.waitForFunction((at) => window.dirhamiSharedMessages[at], index);
+  const handle = await page.waitForFunction(
+    (messageIndex) => window.dirhamiSharedMessages[messageIndex],
+    index,
+  );
   return (await handle.jsonValue())!;
 }

@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 import type { Invoice } from '@/api/schema';
 import type { TestAccount } from '@test/test-account';
 
+import { LONG_NAME } from './overflow-account';
+
 /** Issues AED 22,050,000.00 to a customer with a 60-character name, to reveal clipping. */
 export async function issueLargeInvoice(account: TestAccount): Promise<Invoice> {
   const customerId = await account.createCustomer({
-    name: 'Al Noor International Contracting and General Trading L.L.C.',
+    name: LONG_NAME,
   });
   return account.issueInvoice({
     format: 'full',

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { type Translate, translators } from '@/i18n/translator';
 import { readSignInCode } from '@test/test-account';
 
-import { getApiUrl } from './fixtures';
+import { getApiUrl } from './api-url';
 
 /** The first step of sign-in, on the page as it is. */
 export async function requestCode(
@@ -13,7 +13,7 @@ export async function requestCode(
 ): Promise<void> {
   await page.getByLabel(t('fields.email'), { exact: true }).fill(email);
   await page.getByRole('button', { name: t('auth.sendCode') }).click();
-  await page.getByLabel(t('auth.codeLabel')).waitFor({ state: 'attached' });
+  await page.getByLabel(t('auth.codeLabel'), { exact: true }).waitFor({ state: 'attached' });
 }
 
 /** The second step, with the newest code. It does not wait for the next screen. */
@@ -22,5 +22,7 @@ export async function enterCode(
   email: string,
   t: Translate = translators.en.t,
 ): Promise<void> {
-  await page.getByLabel(t('auth.codeLabel')).fill(await readSignInCode(getApiUrl(), email));
+  await page
+    .getByLabel(t('auth.codeLabel'), { exact: true })
+    .fill(await readSignInCode(getApiUrl(), email));
 }
