@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 
 import type { Expense } from '@/api/schema';
-import type { RowGroup } from '@/components/data/grouped-list';
+import type { RowGroup } from '@/components/data/row-groups';
 import { useMonthGroups } from '@/components/data/use-month-groups';
 import { useSearch } from '@/components/data/use-search';
 import { ListScreen } from '@/components/layout/list-screen';
