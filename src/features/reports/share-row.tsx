@@ -31,8 +31,9 @@ export function ShareRow({
   return (
     <Touchable onPress={onPress} className="flex-row items-center gap-3 py-2">
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-baseline gap-3">
-          <Text variant="secondary" weight="medium" className="flex-1">
+        {/* A long amount takes its own line, because a phone would split the label mid-word. */}
+        <View className="flex-row flex-wrap items-baseline justify-end gap-x-3">
+          <Text variant="secondary" weight="medium" className="grow basis-[100px]">
             {label}
           </Text>
           <Money
