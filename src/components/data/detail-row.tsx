@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/theme/tokens';
 
@@ -7,6 +7,9 @@ import { Icon } from '../ui/icon';
 import { Money } from '../ui/money';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
+
+/** Of the window's width. It leaves room for one word of the label beside a chevron. */
+const PRESSABLE_AMOUNT_WIDTH_RATIO = 0.45;
 
 type DetailRowProps = {
   label: string;
@@ -24,6 +27,8 @@ export function DetailRow({
   onPress,
   ...content
 }: DetailRowProps): ReactNode {
+  const { width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const weight = isEmphasized ? 'semibold' : 'regular';
   const Container = onPress ? Touchable : View;
   return (
@@ -44,7 +49,12 @@ export function DetailRow({
           {content.value}
         </Text>
       ) : (
-        <Money fils={content.amountFils} weight={weight} color={color} />
+        <Money
+          fils={content.amountFils}
+          weight={weight}
+          color={color}
+          maxWidth={onPress && width * PRESSABLE_AMOUNT_WIDTH_RATIO}
+        />
       )}
       {onPress && <Icon name="chevron-forward" size={16} color="muted" />}
     </Container>
