@@ -28,7 +28,6 @@ export function DetailRow({
   ...content
 }: DetailRowProps): ReactNode {
   const { width } = useWindowDimensions();
-  const { width } = useWindowDimensions();
   const weight = isEmphasized ? 'semibold' : 'regular';
   const Container = onPress ? Touchable : View;
   return (
