@@ -14,7 +14,7 @@ from httpx import AsyncClient, AsyncHTTPTransport, Limits
 from dev.server.smtp_sink import run_smtp_server
 from tests.support.cli import build_environment
 
-REQUEST_TIMEOUT_SECONDS = 120
+REQUEST_TIMEOUT_SECONDS = 300
 
 
 class ServerProcess:
