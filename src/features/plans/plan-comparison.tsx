@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Plan, PlanId } from '@/api/schema';
 import { Section } from '@/components/layout/section';
@@ -12,6 +12,8 @@ import { useTranslation } from '@/i18n';
 import { getLimit, isUsageKind, LIMIT_KINDS, type LimitKind } from './usage';
 
 const COMMON_BENEFITS = ['designs', 'receipts', 'reports', 'archive'] as const;
+/** Below this width, in points at normal text size, each label goes above its cells. */
+const LABEL_COLUMN_MIN_WIDTH = 300;
 
 interface PlanComparisonProps {
   plans: Plan[];
@@ -20,6 +22,8 @@ interface PlanComparisonProps {
 
 export function PlanComparison({ plans, selectedPlanId }: PlanComparisonProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasLabelColumn = width / fontScale >= LABEL_COLUMN_MIN_WIDTH;
   const getCellClassName = ({ id }: Plan) =>
     clsx(
       'min-h-11 flex-[3] items-center justify-center',
@@ -29,7 +33,7 @@ export function PlanComparison({ plans, selectedPlanId }: PlanComparisonProps): 
     <Section title={t('plans.comparison.title')}>
       <Card className="overflow-hidden">
         <View className="flex-row">
-          <View className="flex-[4]" />
+          {hasLabelColumn && <View className="flex-[4]" />}
           {plans.map((plan) => (
             <View key={plan.id} className={getCellClassName(plan)}>
               <Text variant="caption" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
@@ -39,12 +43,11 @@ export function PlanComparison({ plans, selectedPlanId }: PlanComparisonProps): 
           ))}
         </View>
         {LIMIT_KINDS.map((kind) => (
-          <View key={kind} className="flex-row border-t border-border">
-            <View className="flex-[4] justify-center">
-              <Text variant="secondary" className="py-2 ps-4">
-                {t(`plans.comparison.${kind}`)}
-              </Text>
-            </View>
+          <ComparisonRow
+            key={kind}
+            label={t(`plans.comparison.${kind}`)}
+            hasLabelColumn={hasLabelColumn}
+          >
             {plans.map((plan) => (
               <ComparisonCell
                 key={plan.id}
@@ -53,10 +56,33 @@ export function PlanComparison({ plans, selectedPlanId }: PlanComparisonProps): 
                 className={getCellClassName(plan)}
               />
             ))}
-          </View>
+          </ComparisonRow>
         ))}
       </Card>
     </Section>
+  );
+}
+
+interface ComparisonRowProps {
+  label: string;
+  hasLabelColumn: boolean;
+  children: ReactNode;
+}
+
+function ComparisonRow({ label, hasLabelColumn, children }: ComparisonRowProps): ReactNode {
+  const labelText = (
+    <Text variant="secondary" className="py-2 ps-4">
+      {label}
+    </Text>
+  );
+  return (
+    <View className="border-t border-border">
+      {!hasLabelColumn && labelText}
+      <View className="flex-row">
+        {hasLabelColumn && <View className="flex-[4] justify-center">{labelText}</View>}
+        {children}
+      </View>
+    </View>
   );
 }
 

@@ -1,10 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import type { Entitlement, Plan } from '@/api/schema';
 import { ErrorState } from '@/components/data/error-state';
-import { Skeleton } from '@/components/data/skeleton';
 import { Screen } from '@/components/layout/screen';
 import { Notice } from '@/components/ui/notice';
 import { DataAgeNotice } from '@/features/sync-status';
@@ -23,6 +21,7 @@ import { LimitNotice, RequestNotice, StatusNotice } from './notices';
 import { OfferPicker } from './offer-picker';
 import { getOfferAction, type Offer, suggestOffer } from './offers';
 import { CommonBenefits, PlanComparison } from './plan-comparison';
+import { PlanSkeleton } from './plan-skeleton';
 import { PurchaseButton } from './purchase-button';
 import { RestoreButton } from './restore-button';
 import { isAllowed, parseLimitKind } from './usage';
@@ -44,16 +43,7 @@ export function PlanScreen(): ReactNode {
   const error = plansQuery.error ?? entitlementQuery.error;
   return (
     <Screen title={t('plans.title')}>
-      {error ? (
-        <ErrorState error={error} onRetry={refresh} />
-      ) : (
-        <View role="progressbar" aria-label={t('common.loading')} className="gap-3">
-          <Skeleton className="h-64" />
-          <Skeleton className="mt-8 h-11" />
-          <Skeleton className="h-20" />
-          <Skeleton className="h-20" />
-        </View>
-      )}
+      {error ? <ErrorState error={error} onRetry={refresh} /> : <PlanSkeleton />}
     </Screen>
   );
 }

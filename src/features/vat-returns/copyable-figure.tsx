@@ -13,7 +13,7 @@ import { useSingleSubmit } from '@/components/ui/use-single-submit';
 import { formatAmount } from '@/domain/money';
 import { useTranslation } from '@/i18n';
 
-import { formatPortalAmount } from './form-layout';
+import { BOX_LAYOUTS, formatPortalAmount } from './form-layout';
 
 /** The padding and gaps beside two figures in a card, in points. */
 const HORIZONTAL_SPACING = 120;
@@ -71,7 +71,7 @@ export function CopyableFigure({ code, column, fils, variant }: CopyableFigurePr
         fils={fils}
         hasCurrency={false}
         color={isTotal ? 'vat' : 'text'}
-        maxWidth={(width - HORIZONTAL_SPACING) / 2}
+        maxWidth={(width - HORIZONTAL_SPACING) / BOX_LAYOUTS[code].columns.length}
       />
     </Touchable>
   );

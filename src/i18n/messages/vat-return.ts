@@ -70,14 +70,14 @@ export const vatReturn = defineMessages(
       },
       noPhoto: {
         title: { one: '1 expense with no photo', other: '%{count} expenses with no photo' },
-        hint: 'Keep the tax invoice for the VAT you claim.',
+        hint: 'It is your proof for the claim.',
       },
       noTrn: {
         title: {
           one: '1 expense with no supplier TRN',
           other: '%{count} expenses with no supplier TRN',
         },
-        hint: 'You can only claim VAT from a registered supplier.',
+        hint: 'You need it to claim the VAT.',
       },
       addPhoto: 'Add photo',
       addTrn: 'Add TRN',
