@@ -37,6 +37,19 @@ test('explains a rejected change until it is discarded', async ({ page, context,
   await expect(getVisibleText(page, 'Everything is synced')).toBeVisible();
 });
 
+test('opens a rejected payment for correction', async ({ page, context, account }) => {
+  const invoice = await account.issueInvoice();
+  await signIn(page, account.email);
+  await queueOfflinePayment(page, t);
+  await getButton(page, 'Review').click();
+  await account.recordPayment(invoice.id, 10000);
+  await context.setOffline(false);
+
+  await getButton(page, 'Edit').click();
+
+  await expect(page.getByLabel('Amount received')).toHaveValue('210.00');
+});
+
 test('lists the documents that a restore lost until they are dismissed', async ({
   page,
   account,
@@ -49,6 +62,7 @@ test('lists the documents that a restore lost until they are dismissed', async (
   await expect(getVisibleText(page, /^(INV|RCT)-\d+$/)).toHaveText(['INV-00001', 'RCT-00001']);
 
   await getButton(page, 'I have dealt with these').click();
+  await getButton(page, 'Remove').click();
 
   await expect(getVisibleText(page, 'Everything is synced')).toBeVisible();
 });

@@ -6,24 +6,26 @@ import { ListRow } from '@/components/data/list-row';
 import { Screen } from '@/components/layout/screen';
 import { Section } from '@/components/layout/section';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/tile';
 import { useTranslation } from '@/i18n';
-import {
-  type QueuedCommand,
-  type RecordReference,
-  useCommands,
-  useLostDocuments,
-  useRecord,
-  useRefresh,
-} from '@/sync';
+import { type QueuedCommand, useCommands, useLostDocuments, useRecord, useRefresh } from '@/sync';
 
 import { getCommandDetail } from './command-details';
+import { LostDocuments } from './lost-documents';
 import { RejectedNotice } from './rejected-notice';
 
-function getRecordHref({ type, id }: RecordReference): Href {
+/** Where the user corrects a rejected command. */
+function getEditHref({ command, record }: QueuedCommand): Href | null {
+  if (command.operation === 'payment.record') {
+    return `/payments/edit?invoiceId=${command.body.invoiceId}&paymentId=${command.body.id}`;
+  }
+  if (command.operation === 'creditNote.issue') {
+    return `/credit-notes/edit?invoiceId=${command.body.invoiceId}&creditNoteId=${command.body.id}`;
+  }
+  if (!record) return null;
+  const { type, id } = record;
   if (type === 'business') return '/settings/business/edit';
   if (type === 'invoices') return `/invoices/${id}`;
   if (type === 'payments') return `/receipts/${id}`;
@@ -55,6 +57,9 @@ export function SyncScreen(): ReactNode {
               <WaitingCommand key={queued.commandId} queued={queued} />
             ))}
           </RowCard>
+          <Text variant="secondary" color="muted">
+            {t('syncStatus.pendingHint')}
+          </Text>
         </Section>
       )}
       {commands.length + documents.length === 0 && (
@@ -85,12 +90,12 @@ function useCommandText({ command, record }: QueuedCommand): { title: string; de
 function RejectedCommand({ queued }: { queued: QueuedCommand }): ReactNode {
   const { joinParts } = useTranslation();
   const { title, details } = useCommandText(queued);
-  const { record } = queued;
+  const editHref = getEditHref(queued);
   return (
     <RejectedNotice
       command={queued}
       title={joinParts(title, details)}
-      onEdit={record ? () => router.push(getRecordHref(record)) : undefined}
+      onEdit={editHref ? () => router.push(editHref) : undefined}
     />
   );
 }
@@ -106,26 +111,5 @@ function WaitingCommand({ queued }: { queued: QueuedCommand }): ReactNode {
       subtitle={details}
       badge={isHeld && <Badge tone="warning" label={t('syncStatus.onHold')} />}
     />
-  );
-}
-
-function LostDocuments(): ReactNode {
-  const { t, joinParts, formatDate } = useTranslation();
-  const { documents, dismiss } = useLostDocuments();
-  return (
-    <Section title={t('syncStatus.lost.title')}>
-      <Notice tone="warning" message={t('syncStatus.lost.message')} />
-      <RowCard>
-        {documents.map(({ id, number, date, customerName, amountFils }) => (
-          <ListRow
-            key={id}
-            title={number}
-            subtitle={joinParts(customerName, formatDate(date))}
-            amountFils={amountFils}
-          />
-        ))}
-      </RowCard>
-      <Button variant="secondary" label={t('syncStatus.lost.dismiss')} onPress={dismiss} />
-    </Section>
   );
 }

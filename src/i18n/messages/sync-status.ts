@@ -20,6 +20,7 @@ export const syncStatus = defineMessages(
     pending: 'Not synced yet',
     rejected: 'Not saved',
     seePlans: 'See plans',
+    pendingHint: 'These are stored on this phone, and sync by themselves when you are online.',
     onHold: 'On hold',
     held: 'Waiting for another change that could not be saved.',
     discardTitle: 'Discard this change?',
@@ -37,6 +38,8 @@ export const syncStatus = defineMessages(
       message:
         'The server was restored from a backup that lacks these documents. Their numbers will not be used again. Enter each one again if it still applies.',
       dismiss: 'I have dealt with these',
+      dismissTitle: 'Remove this list?',
+      dismissMessage: 'This phone keeps no other record of these documents.',
     },
     operations: {
       business: { save: 'Business profile', advanceCounters: 'Document numbers' },
@@ -87,6 +90,7 @@ export const syncStatus = defineMessages(
     pending: 'بانتظار المزامنة',
     rejected: 'لم يُحفظ',
     seePlans: 'عرض الباقات',
+    pendingHint: 'هذه التغييرات محفوظة على هاتفك، وتُزامَن تلقائيًا عند الاتصال.',
     onHold: 'معلَّق',
     held: 'بانتظار تغيير آخر تعذّر حفظه.',
     discardTitle: 'هل تريد تجاهل هذا التغيير؟',
@@ -107,6 +111,8 @@ export const syncStatus = defineMessages(
       message:
         'استُعيد الخادم من نسخة احتياطية لا تتضمن هذه المستندات. لن تُستخدم أرقامها مجددًا. أعد إدخال ما يزال ساريًا منها.',
       dismiss: 'انتهيت من مراجعتها',
+      dismissTitle: 'هل تريد إزالة هذه القائمة؟',
+      dismissMessage: 'لا يحتفظ هذا الهاتف بسجل آخر لهذه المستندات.',
     },
     operations: {
       business: { save: 'ملف النشاط', advanceCounters: 'أرقام المستندات' },
