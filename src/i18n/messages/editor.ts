@@ -111,7 +111,7 @@ export const editor = defineMessages(
       simplified: 'Simplified tax invoice',
       includingVat: 'Including %{amount} VAT',
       message: 'It gets its number and can no longer be edited.',
-      offline: 'You are offline. It will be issued automatically when you are back online.',
+      offline: 'You’re offline. It will be issued as soon as you’re back.',
       action: 'Confirm and issue',
       noLines: 'Add an item first.',
     },
