@@ -119,6 +119,8 @@ export class SimulatedPhone {
       if (command.operation === 'media.upload') return;
       this.options.log.addWrite(this.options.name, commandIds[index]!, command);
     });
+    // `enqueue` notifies before it returns the ids, and a command can be held from the start.
+    this.noteBlockedCommands();
   }
 
   /** The owner retries or discards a rejected command, and sometimes cancels a pending one. */
