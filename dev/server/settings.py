@@ -35,6 +35,7 @@ def create_settings(database_url: str, media_directory: Path) -> Settings:
         encryption_keys=SecretStr(f"1:{derive_secret('encryption')}"),
         operator_email="operator@example.com",
         hourly_code_limit_per_email=UNLIMITED_REQUEST_COUNT,
+        daily_code_limit_per_email=UNLIMITED_REQUEST_COUNT,
         hourly_code_limit_per_client=UNLIMITED_REQUEST_COUNT,
         hourly_verification_limit_per_client=UNLIMITED_REQUEST_COUNT,
     )

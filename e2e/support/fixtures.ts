@@ -31,7 +31,7 @@ export const test = baseTest.extend<{ account: TestAccount }>({
     await provide(context);
     expect(pageErrors).toEqual([]);
   },
-  // Playwright reads a fixture's dependencies from this pattern, so it must be present.
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern.
   account: async ({}, provide) => provide(await TestAccount.create(getApiUrl())),
 });
 

@@ -50,6 +50,7 @@ class Settings(DatabaseSettings):
     # Receives the users' plan requests.
     operator_email: EmailStr
     hourly_code_limit_per_email: int = Field(default=6, ge=1)
+    daily_code_limit_per_email: int = Field(default=10, ge=1)
     hourly_code_limit_per_client: int = Field(default=60, ge=1)
     hourly_verification_limit_per_client: int = Field(default=120, ge=1)
 

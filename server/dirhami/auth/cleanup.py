@@ -4,7 +4,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dirhami.auth.models import RateLimitRow, SignInCodeRow
-from dirhami.auth.rate_limits import EMAIL_SCOPE
+from dirhami.auth.rate_limits import calculate_email_key_hashes
 from dirhami.context import AppContext
 
 # An expired code is kept this long, so that typing it gives "expired" rather than "invalid".
@@ -25,10 +25,9 @@ async def delete_expired_rows(session: AsyncSession, now: datetime) -> None:
 
 async def delete_email_rows(session: AsyncSession, context: AppContext, email: str) -> None:
     """Delete the rows keyed by a hash of email. Those that a sign-in is using expire instead."""
-    rate_limit_hash = context.calculate_hash(EMAIL_SCOPE, email.lower().encode())
-    for model, key, key_hash in (
-        (SignInCodeRow, SignInCodeRow.email_hash, context.calculate_email_hash(email)),
-        (RateLimitRow, RateLimitRow.key_hash, rate_limit_hash),
+    for model, key, key_hashes in (
+        (SignInCodeRow, SignInCodeRow.email_hash, [context.calculate_email_hash(email)]),
+        (RateLimitRow, RateLimitRow.key_hash, calculate_email_key_hashes(context, email)),
     ):
-        unlocked_keys = select(key).where(key == key_hash).with_for_update(skip_locked=True)
+        unlocked_keys = select(key).where(key.in_(key_hashes)).with_for_update(skip_locked=True)
         await session.execute(delete(model).where(key.in_(unlocked_keys)))

@@ -11,8 +11,10 @@ from dirhami.auth.models import RateLimitRow
 from dirhami.context import AppContext
 from dirhami.errors import ErrorCode, RateLimitError
 
-WINDOW = timedelta(hours=1)
-EMAIL_SCOPE = "codes per email"
+HOUR = timedelta(hours=1)
+DAY = timedelta(days=1)
+HOURLY_EMAIL_SCOPE = "codes per email"
+DAILY_EMAIL_SCOPE = "daily codes per email"
 IPV6_SUBNET_PREFIX_LENGTH = 64
 
 
@@ -27,7 +29,7 @@ def get_client_key(client_address: str) -> str:
 
 
 async def count_request(
-    session: AsyncSession, context: AppContext, scope: str, key: str, hourly_limit: int
+    session: AsyncSession, context: AppContext, scope: str, key: str, limit: int, window: timedelta
 ) -> None:
     now = context.get_now()
     is_expired = RateLimitRow.expires_at <= now
@@ -36,37 +38,44 @@ async def count_request(
         .values(
             key_hash=context.calculate_hash(scope, key.encode()),
             request_count=1,
-            expires_at=now + WINDOW,
+            expires_at=now + window,
         )
         .on_conflict_do_update(
             index_elements=[RateLimitRow.key_hash],
             set_={
                 "request_count": case((is_expired, 1), else_=RateLimitRow.request_count + 1),
-                "expires_at": case((is_expired, now + WINDOW), else_=RateLimitRow.expires_at),
+                "expires_at": case((is_expired, now + window), else_=RateLimitRow.expires_at),
             },
         )
         .returning(RateLimitRow.request_count)
     )
-    if request_counts.one() > hourly_limit:
-        raise RateLimitError(ErrorCode.RATE_LIMITED, f"{scope} exceed hourly_limit={hourly_limit}")
+    if request_counts.one() > limit:
+        raise RateLimitError(ErrorCode.RATE_LIMITED, f"{scope} exceed limit={limit} in {window}")
 
 
 async def count_code_request(
     session: AsyncSession, context: AppContext, email: str, client_address: str
 ) -> None:
     client_limit = context.settings.hourly_code_limit_per_client
-    email_limit = context.settings.hourly_code_limit_per_email
+    hourly_limit = context.settings.hourly_code_limit_per_email
+    daily_limit = context.settings.daily_code_limit_per_email
     client_key = get_client_key(client_address)
-    await count_request(session, context, "codes per client", client_key, client_limit)
-    await count_request(session, context, EMAIL_SCOPE, email.lower(), email_limit)
+    await count_request(session, context, "codes per client", client_key, client_limit, HOUR)
+    await count_request(session, context, HOURLY_EMAIL_SCOPE, email.lower(), hourly_limit, HOUR)
+    await count_request(session, context, DAILY_EMAIL_SCOPE, email.lower(), daily_limit, DAY)
+
+
+def calculate_email_key_hashes(context: AppContext, email: str) -> list[bytes]:
+    scopes = (HOURLY_EMAIL_SCOPE, DAILY_EMAIL_SCOPE)
+    return [context.calculate_hash(scope, email.lower().encode()) for scope in scopes]
 
 
 async def uncount_code_request(session: AsyncSession, context: AppContext, email: str) -> None:
     """Keep retries during a mail outage from locking email out. The client's count stays."""
-    key_hash = context.calculate_hash(EMAIL_SCOPE, email.lower().encode())
+    key_hashes = calculate_email_key_hashes(context, email)
     await session.execute(
         update(RateLimitRow)
-        .where(RateLimitRow.key_hash == key_hash, RateLimitRow.request_count > 0)
+        .where(RateLimitRow.key_hash.in_(key_hashes), RateLimitRow.request_count > 0)
         .values(request_count=RateLimitRow.request_count - 1)
     )
 
@@ -76,4 +85,4 @@ async def count_verification(
 ) -> None:
     limit = context.settings.hourly_verification_limit_per_client
     client_key = get_client_key(client_address)
-    await count_request(session, context, "verifications per client", client_key, limit)
+    await count_request(session, context, "verifications per client", client_key, limit, HOUR)

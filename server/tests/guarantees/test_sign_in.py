@@ -12,7 +12,11 @@ from tests.support.factories import create_email, create_id
 from tests.support.owner import create_client, read_error, request_code
 from tests.test_mail import create_sender
 
-DEFAULT_LIMITS = {"hourly_code_limit_per_email": 6, "hourly_code_limit_per_client": 60}
+DEFAULT_LIMITS = {
+    "hourly_code_limit_per_email": 6,
+    "daily_code_limit_per_email": 10,
+    "hourly_code_limit_per_client": 60,
+}
 
 
 class SequentialCodeGenerator:
@@ -59,6 +63,15 @@ async def test_an_hour_allows_thirty_guesses_from_any_number_of_clients(create_c
         error_codes += [guess.json()["code"] for guess in guesses]
 
     assert error_codes.count("INVALID_CODE") == 30
+
+
+async def test_a_day_allows_ten_codes(create_limited_client, clock):
+    client, email = create_limited_client(), create_email()
+    await request_codes(client, [email] * 6)
+
+    clock.now += timedelta(hours=23)
+
+    assert await request_codes(client, [email] * 5) == [204, 204, 204, 204, 429]
 
 
 async def test_used_code_is_invalid(app, client):
