@@ -4,7 +4,7 @@ import shlex
 from uuid import UUID
 
 from dirhami.accounts.models import UserRow
-from dirhami.auth.rate_limits import count_request
+from dirhami.auth.rate_limits import HOUR, count_request
 from dirhami.context import AppContext
 from dirhami.domain.plan_limits import PLAN_TERMS
 from dirhami.mail import Mail, send_mail
@@ -21,7 +21,9 @@ async def request_upgrade(context: AppContext, user_id: UUID, body: UpgradeReque
         pending = await find_pending_request(session, user_id)
         if pending and UpgradeRequestInput.model_validate(pending, from_attributes=True) == body:
             return
-        await count_request(session, context, "plan requests", str(user_id), HOURLY_REQUEST_LIMIT)
+        await count_request(
+            session, context, "plan requests", str(user_id), HOURLY_REQUEST_LIMIT, HOUR
+        )
         user = await session.get_one(UserRow, user_id)
     # The email goes first, so that the app never shows a request that the operator did not get.
     mail = build_request_mail(context.settings.operator_email, user, body)
