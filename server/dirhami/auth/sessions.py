@@ -1,7 +1,7 @@
 """Session tokens. A token is a JWT that names a session row, so deleting the row revokes it."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from functools import lru_cache
 from uuid import UUID, uuid4
 
@@ -19,12 +19,14 @@ SESSION_LIFETIME = timedelta(days=365)
 JWT_ALGORITHM = "HS256"
 DECODED_TOKEN_CACHE_SIZE = 4096
 
-SELECT_SESSION_STATE = (
-    select(SessionRow.expires_at, UserRow.deletion_requested_at)
-    .outerjoin_from(
-        UserRow, SessionRow, (SessionRow.user_id == UserRow.id) & (SessionRow.id == bindparam("id"))
-    )
-    .where(UserRow.id == bindparam("user_id"))
+# Null for a revoked session.
+SESSION_EXPIRY = (
+    select(SessionRow.expires_at)
+    .where(SessionRow.user_id == bindparam("user_id"), SessionRow.id == bindparam("session_id"))
+    .label("session_expires_at")
+)
+SELECT_SESSION_STATE = select(SESSION_EXPIRY, UserRow.deletion_requested_at).where(
+    UserRow.id == bindparam("user_id")
 )
 
 
@@ -53,21 +55,28 @@ def decode_token(token: str, secret: str) -> tuple[UUID, UUID]:
     return UUID(claims["sub"]), UUID(claims["sid"])
 
 
+def check_session(expires_at: datetime | None, now: datetime, *, is_pending_deletion: bool) -> None:
+    if is_pending_deletion:
+        raise UnauthenticatedError(ErrorCode.ACCOUNT_DELETED, "account is pending deletion")
+    if expires_at is None or expires_at <= now:
+        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "session is revoked or expired")
+
+
 async def authenticate_token(
     context: AppContext, token: str, *, allow_pending_deletion: bool = False
 ) -> ActiveSession:
     user_id, session_id = decode_token(token, context.settings.session_secret.get_secret_value())
     async with context.database.connect() as connection:
-        parameters = {"user_id": user_id, "id": session_id}
+        parameters = {"user_id": user_id, "session_id": session_id}
         state = (await connection.execute(SELECT_SESSION_STATE, parameters)).one_or_none()
     # A phone clears its data on ACCOUNT_DELETED. A missing user never gives that code, because a
     # restored backup can lack an account whose only copy is on the phone.
     if state is None:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, f"user_id={user_id} does not exist")
-    if state.deletion_requested_at is not None and not allow_pending_deletion:
-        raise UnauthenticatedError(ErrorCode.ACCOUNT_DELETED, "account is pending deletion")
-    if state.expires_at is None or state.expires_at <= context.get_now():
-        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "session is revoked or expired")
+    is_pending_deletion = state.deletion_requested_at is not None and not allow_pending_deletion
+    check_session(
+        state.session_expires_at, context.get_now(), is_pending_deletion=is_pending_deletion
+    )
     return ActiveSession(user_id=user_id, id=session_id)
 
 

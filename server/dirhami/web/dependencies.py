@@ -1,13 +1,15 @@
 """FastAPI dependencies. All are async, because FastAPI runs a synchronous one in a thread."""
 
+from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Header, Request
+from fastapi.exceptions import RequestValidationError
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from dirhami.auth.sessions import ActiveSession, authenticate_token
+from dirhami.auth.sessions import ActiveSession, authenticate_token, decode_token
 from dirhami.context import AppContext
 from dirhami.errors import ErrorCode, UnauthenticatedError
 from dirhami.writes.idempotency import IdempotentRequest
@@ -58,17 +60,31 @@ async def get_user_id(request: Request, credentials: Credentials) -> UUID:
 UserId = Annotated[UUID, Depends(get_user_id)]
 
 
+async def get_token_ids(
+    request: Request, credentials: Credentials
+) -> AsyncIterator[tuple[UUID, UUID]]:
+    """Yield the user id and session id. Writer.run checks the session when it takes the lock."""
+    context, token = await get_context(request), get_token(credentials)
+    try:
+        yield decode_token(token, context.settings.session_secret.get_secret_value())
+    except RequestValidationError:
+        # An invalid request never reaches Writer.run, and 401 takes precedence over 422.
+        await authenticate_token(context, token)
+        raise
+
+
 async def get_request_writer(
     request: Request,
-    user_id: UserId,
+    token_ids: Annotated[tuple[UUID, UUID], Depends(get_token_ids)],
     idempotency_key: Annotated[str, Header(alias="Idempotency-Key", pattern=r"^[!-~]{1,200}$")],
     database_epoch: Annotated[UUID | None, Header(alias="Database-Epoch")] = None,
 ) -> Writer:
     context = await get_context(request)
+    user_id, session_id = token_ids
     request_line = f"{request.method} {request.url.path}\n".encode()
     request_hash = context.calculate_hash("request", request_line + await request.body())
     idempotent_request = IdempotentRequest(idempotency_key, request_hash)
-    return Writer(context, user_id, idempotent_request, database_epoch)
+    return Writer(context, user_id, session_id, idempotent_request, database_epoch)
 
 
 RequestWriter = Annotated[Writer, Depends(get_request_writer)]

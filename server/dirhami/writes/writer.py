@@ -9,6 +9,7 @@ from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dirhami.accounts.models import UserRow
+from dirhami.auth.sessions import SESSION_EXPIRY, check_session
 from dirhami.changes.epoch import check_database_epoch
 from dirhami.changes.models import DatabaseEpochRow
 from dirhami.changes.notifications import notify_change
@@ -28,14 +29,15 @@ IDLE_TRANSACTION_TIMEOUT = "30s"
 DATABASE_EPOCH = select(DatabaseEpochRow.epoch).label("epoch")
 
 # One statement locks the user, takes the next change sequence and queues the notification.
-# A rollback undoes all three. It also reads the database epoch, which saves a round trip.
+# A rollback undoes all three. Reading the session and the epoch here saves two round trips.
 # from_statement loads the user without the ORM's bookkeeping for a bulk update.
-LOCK_USER = select(UserRow, DATABASE_EPOCH).from_statement(
+LOCK_USER = select(UserRow, SESSION_EXPIRY, DATABASE_EPOCH).from_statement(
     update(UserRow)
     .where(UserRow.id == bindparam("user_id"))
     .values(change_seq=UserRow.change_seq + 1)
     .returning(
         UserRow,
+        SESSION_EXPIRY,
         DATABASE_EPOCH,
         notify_change(UserRow.id),
         func.set_config("idle_in_transaction_session_timeout", bindparam("idle_timeout"), True),
@@ -43,23 +45,13 @@ LOCK_USER = select(UserRow, DATABASE_EPOCH).from_statement(
 )
 
 
-async def lock_user(session: AsyncSession, user_id: UUID, expected_epoch: UUID | None) -> UserRow:
-    parameters = {"user_id": user_id, "idle_timeout": IDLE_TRANSACTION_TIMEOUT}
-    row = (await session.execute(LOCK_USER, parameters)).first()
-    if row is None:
-        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, f"user_id={user_id} does not exist")
-    user: UserRow = row.UserRow
-    if expected_epoch is not None:
-        check_database_epoch(row.epoch, expected_epoch)
-    return user
-
-
 @dataclass(frozen=True)
 class Writer:
-    """request is None for a write that does not come over HTTP."""
+    """The optional fields come from an HTTP request, and are None for the server's own writes."""
 
     context: AppContext
     user_id: UUID
+    session_id: UUID | None = None
     request: IdempotentRequest | None = None
     expected_epoch: UUID | None = None
 
@@ -75,7 +67,7 @@ class Writer:
         and limits. If apply raises, nothing is stored and no number is consumed.
         """
         async with self.context.database.begin() as session:
-            user = await lock_user(session, self.user_id, self.expected_epoch)
+            user = await self._lock_user(session)
             write = Write(session, await session.connection(), user, self.context.get_now())
             if self.request is not None:
                 replayed_rows = await find_replayed_rows(write, self.request)
@@ -87,3 +79,23 @@ class Writer:
             if self.request is not None:
                 await store_request(write, self.request)
         return build_change_set(write.changed_rows, write.today)
+
+    async def _lock_user(self, session: AsyncSession) -> UserRow:
+        """Also refuse a revoked session_id and an outdated expected_epoch."""
+        parameters = {
+            "user_id": self.user_id,
+            "session_id": self.session_id,
+            "idle_timeout": IDLE_TRANSACTION_TIMEOUT,
+        }
+        row = (await session.execute(LOCK_USER, parameters)).first()
+        if row is None:
+            message = f"user_id={self.user_id} does not exist"
+            raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, message)
+        user: UserRow = row.UserRow
+        if self.session_id is not None:
+            is_pending_deletion = user.deletion_requested_at is not None
+            now = self.context.get_now()
+            check_session(row.session_expires_at, now, is_pending_deletion=is_pending_deletion)
+        if self.expected_epoch is not None:
+            check_database_epoch(row.epoch, self.expected_epoch)
+        return user
