@@ -117,3 +117,21 @@ it('starts again from cursor 0 when a chunk is unreadable', async () => {
 
   expect(checkpoint).toMatchObject({ cursor: 0, hasCompletedFirstSync: false });
 });
+
+it("keeps the cursor when a page's records cannot be stored", async () => {
+  const { disk, store, reloadStore } = await createStore();
+  const { multiSet } = disk;
+  disk.multiSet = (entries) =>
+    entries.some(([key]) => key.includes('/chunks/'))
+      ? Promise.reject(new Error('disk is full'))
+      : multiSet(entries);
+  const page = { cursor: 9, hasMore: false, databaseEpoch: 'epoch-1', latestChangeSeq: 9 };
+
+  const result = store.applyChangePage({
+    ...buildChangeSet({ customers: [buildCustomer()] }),
+    ...page,
+  });
+
+  await expect(result).rejects.toThrow('disk is full');
+  expect((await reloadStore()).getCheckpoint().cursor).toBe(0);
+});
