@@ -28,7 +28,6 @@ class ExportResponse(Response):
         context, request = self._context, self._request
         file_name = f"dirhami-{request.kind}-{request.today}.zip"
         headers = {
-            "Cache-Control": "no-store",
             "Content-Disposition": f'attachment; filename="{file_name}"',
             # Stops nginx from buffering the plaintext ZIP in a file of its own.
             "X-Accel-Buffering": "no",

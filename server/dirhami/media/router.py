@@ -35,6 +35,5 @@ async def upload_media(
 async def get_media(id: UUID, context: Context, user_id: UserId) -> Response:
     async with context.database.read() as session:
         image = await service.read_media(session, context, user_id, id)
-    # no-store keeps images out of the phone's HTTP cache, which sign-out does not clear.
-    headers = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+    headers = {"X-Content-Type-Options": "nosniff"}
     return Response(image.content, media_type=image.content_type, headers=headers)
