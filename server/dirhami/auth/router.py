@@ -4,7 +4,6 @@ from dirhami.accounts.deletion import get_restore_deadline, is_purge_due, purge_
 from dirhami.accounts.schemas import Account
 from dirhami.accounts.service import get_or_create_user
 from dirhami.auth import codes, rate_limits, sessions
-from dirhami.auth.cleanup import delete_expired_rows
 from dirhami.auth.code_email import send_code_email
 from dirhami.auth.schemas import CodeRequestInput, CodeVerificationInput, SignInResult
 from dirhami.errors import UnavailableError
@@ -18,7 +17,6 @@ async def request_code(body: CodeRequestInput, context: Context, client: ClientA
     """Emails a six-digit code. The response is the same for known and unknown addresses."""
     async with context.database.begin() as session:
         await rate_limits.count_code_request(session, context, body.email, client)
-        await delete_expired_rows(session, context.get_now())
     code = context.services.code_generator.generate_code(body.email)
     # The email goes first, so that a failed one neither replaces a delivered code nor adds guesses.
     try:

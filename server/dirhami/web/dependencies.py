@@ -52,7 +52,7 @@ RestrictedSession = Annotated[ActiveSession, Depends(get_restricted_session)]
 
 
 async def get_user_id(request: Request, credentials: Credentials) -> UUID:
-    # Every request passes here, and a call costs less than a nested dependency.
+    # Nearly every read passes here, and a call costs less than a nested dependency.
     context = await get_context(request)
     return (await authenticate_token(context, get_token(credentials))).user_id
 
